@@ -1,0 +1,17 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { AiService } from './ai/ai-service';
+import type { Mailer } from './mail/mailer';
+
+/** Everything outside the process that the functions use. Each entry point supplies its own. */
+export interface FunctionDependencies {
+  firestore: Firestore;
+  auth: Auth;
+  clock: { now(): Date };
+  mailer: Mailer;
+  /** Read it through `getConsentedAiService`, which honours the user's setting. */
+  aiService: AiService;
+  /** Getters, because secret values exist only while a request is being handled. */
+  secrets: { getSignInHashKey(): string };
+}
