@@ -1,0 +1,75 @@
+import { parseAmountCell } from './amount-cell';
+import { getRatio, sampleRows, type ColumnProfile } from './column-profile';
+import { createIndicatorReader, findDirectionWording, type Direction } from './direction-terms';
+import type { HeaderRole } from './header-terms';
+import type { ColumnMapping, ExpenseSign } from './statement-mapping';
+import { getColumnTexts, type StatementTable } from './statement-table';
+
+interface SignedRow {
+  isNegative: boolean;
+  marker: Direction | null;
+  wording: Direction | null;
+}
+
+/** Weights of the evidence that expenses are negative. The majority's sign weighs up to 1. */
+const PRIOR_WEIGHT = 0.55;
+const ACCOUNT_TYPE_WEIGHT = 0.5;
+const WORDING_WEIGHT = 2;
+
+function listSignedRows(table: StatementTable, mapping: ColumnMapping): SignedRow[] {
+  const rows = sampleRows(table.rows);
+  const indicatorTexts = getColumnTexts(rows, mapping.indicatorColumn);
+  const readIndicator = createIndicatorReader(indicatorTexts);
+  return rows.flatMap(({ cells }, index) => {
+    const amount = parseAmountCell(cells[mapping.amountColumn] ?? '');
+    if (!amount || !cells[mapping.dateColumn]) return [];
+    const marker = amount.direction ?? readIndicator(indicatorTexts[index] ?? '');
+    return {
+      isNegative: amount.isNegative,
+      marker,
+      wording: findDirectionWording(cells.join(' ')),
+    };
+  });
+}
+
+/** In a file that marks only one direction, the unmarked rows have the other. */
+function getSignFromMarkers(rows: SignedRow[], hasLabels: boolean): ExpenseSign | null {
+  if (rows.some(({ isNegative }) => isNegative) || !rows.some(({ marker }) => marker)) return null;
+  return hasLabels || rows.some(({ marker }) => marker === 'credit') ? 'positive' : 'negative';
+}
+
+function getWordingScore(rows: SignedRow[]): number {
+  const votes = rows.flatMap(({ isNegative, wording }) =>
+    wording ? [(wording === 'debit') === isNegative ? 1 : -1] : [],
+  );
+  return votes.reduce((sum, vote) => sum + vote, 0) / (votes.length + 1);
+}
+
+/**
+ * Decides which sign marks an expense. Bank accounts write expenses as negative and many card
+ * issuers as positive, so this weighs the majority's sign, the rows' wording and the column names.
+ */
+export function inferExpenseSign(
+  table: StatementTable,
+  columns: ColumnProfile[],
+  mapping: ColumnMapping,
+): ExpenseSign {
+  const rows = listSignedRows(table, mapping);
+  const hasLabels = getColumnTexts(table.rows, mapping.indicatorColumn).some(
+    (text) => text.length > 6,
+  );
+  const markerSign = getSignFromMarkers(rows, hasLabels);
+  if (markerSign) return markerSign;
+
+  const hasRole = (role: HeaderRole): number =>
+    Number(columns.some(({ roles }) => roles.includes(role)));
+  const accountTypeScore =
+    Math.max(hasRole('balance'), hasRole('bankAccount')) || -hasRole('cardAccount');
+  const majorityScore = 2 * getRatio(rows, ({ isNegative }) => isNegative) - 1;
+  const score =
+    PRIOR_WEIGHT +
+    majorityScore +
+    ACCOUNT_TYPE_WEIGHT * accountTypeScore +
+    WORDING_WEIGHT * getWordingScore(rows);
+  return score >= 0 ? 'negative' : 'positive';
+}
