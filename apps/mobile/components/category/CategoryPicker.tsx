@@ -1,0 +1,46 @@
+import type { Category } from '@tallypaw/domain/documents/category';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCategories } from '@/hooks/account/use-categories';
+import { spacing } from '@/theme/tokens';
+
+import { CategoryGrid } from './CategoryGrid';
+
+interface CategoryPickerProps {
+  isVisible: boolean;
+  selectedId?: string | null;
+  onSelect: (category: Category) => void;
+  /** Also called after `onSelect`. */
+  onClose: () => void;
+}
+
+export function CategoryPicker({
+  isVisible,
+  selectedId,
+  onSelect,
+  onClose,
+}: CategoryPickerProps): ReactElement {
+  const { t } = useTranslation('common');
+  const categories = useCategories();
+
+  function selectCategory(category: Category): void {
+    onSelect(category);
+    onClose();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={t('category.choose')} onClose={onClose}>
+      <Card style={styles.card}>
+        <CategoryGrid categories={categories} selectedId={selectedId} onSelect={selectCategory} />
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+});
