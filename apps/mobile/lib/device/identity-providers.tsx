@@ -84,6 +84,7 @@ function GoogleButton({ colorScheme, height, onPress }: ProviderButtonProps): Re
   return (
     <GoogleSignInButton
       signInBehavior="none"
+      disabled={false}
       size="wide"
       colorScheme={colorScheme}
       style={{ width: '100%', height }}

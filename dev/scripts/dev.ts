@@ -1,0 +1,33 @@
+import { parseArgs } from 'node:util';
+
+import { APP_URL, INBOX_URL } from '../local-stack';
+import { runCommand } from './stack/command-error';
+import { warmUpFunction } from './stack/emulators';
+import { resolveFromRoot } from './stack/paths';
+import { runWithStack } from './stack/run-with-stack';
+
+runCommand(async () => {
+  const { values } = parseArgs({
+    options: {
+      lan: { type: 'boolean', default: false },
+      'reload-delay': { type: 'string', default: '0.5' },
+    },
+  });
+  console.log('Starting the emulators, the mail inbox and Metro. Logs are in .cache/logs.');
+
+  return runWithStack(
+    {
+      isLan: values.lan,
+      isInteractive: true,
+      dataDirectory: resolveFromRoot('.dev-data/emulators'),
+      reloadDelayMs: Number(values['reload-delay']) * 1000,
+      onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
+    },
+    async () => {
+      await warmUpFunction('generatePetReply');
+      console.log(`\nTallypaw is running. Ctrl-C stops everything and keeps the data.`);
+      console.log(`  App    ${APP_URL}\n  Inbox  ${INBOX_URL}`);
+      return new Promise<never>(() => undefined);
+    },
+  );
+});

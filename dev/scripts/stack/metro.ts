@@ -1,0 +1,19 @@
+import { PORTS } from '../../local-stack';
+import { startChildService, type ChildService } from './child-service';
+import { resolveFromRoot } from './paths';
+
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+
+/** Serves dev/mobile to the browser and to a development build. */
+export function startMetro({ isLan = false, isInteractive = false }): ChildService {
+  const hostArgument = isLan ? '--lan' : '--localhost';
+  return startChildService({
+    name: 'metro',
+    command: process.execPath,
+    args: [EXPO_CLI_PATH, 'start', '--dev-client', hostArgument, '--port', String(PORTS.metro)],
+    cwd: resolveFromRoot('dev/mobile'),
+    // The repository has its own tsconfig files, which Expo would otherwise rewrite.
+    env: { EXPO_NO_TYPESCRIPT_SETUP: '1' },
+    isInteractive,
+  });
+}

@@ -1,0 +1,72 @@
+import { constants } from 'node:os';
+
+import { PORTS } from '../../local-stack';
+import type { ChildService, Service } from './child-service';
+import { CommandError } from './command-error';
+import { areEmulatorsReady, startEmulators, type EmulatorOptions } from './emulators';
+import { watchDevFunctions } from './functions-bundle';
+import { startMailInbox } from './mail-inbox';
+import type { InboxMessage } from './mail-inbox-page';
+import { startMetro } from './metro';
+import { isPortInUse, requireEmulatorTools, requireFreePorts } from './prerequisites';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+interface StackOptions extends EmulatorOptions {
+  /** Starts nothing and uses the stack of a running `npm run dev`. */
+  isReused?: boolean;
+  isInteractive?: boolean;
+  reloadDelayMs?: number;
+  onMail?(message: InboxMessage): void;
+}
+
+/**
+ * Starts the emulators, the mail inbox and Metro, and runs `task`. Stops them when `task` settles,
+ * one of them ends or the process is interrupted. Returns the exit code.
+ */
+export async function runWithStack(
+  options: StackOptions,
+  task: () => Promise<number>,
+): Promise<number> {
+  if (options.isReused) {
+    if (await isPortInUse(PORTS.functions)) return task();
+    throw new CommandError('--reuse-stack needs a running stack. Start one with: npm run dev');
+  }
+  requireEmulatorTools();
+  await requireFreePorts(PORTS);
+
+  const services: Service[] = [];
+  const interrupted = new Promise<number>((resolve) => {
+    for (const signal of STOP_SIGNALS) {
+      process.on(signal, () => resolve(128 + constants.signals[signal]));
+    }
+  });
+
+  async function startAndRunTask(): Promise<number> {
+    services.push(await startMailInbox(options.onMail));
+    services.push(await watchDevFunctions(options.reloadDelayMs ?? 500));
+    const emulators = startEmulators(options);
+    services.push(emulators);
+    await emulators.waitUntilReady(areEmulatorsReady);
+    const metro = startMetro(options);
+    services.push(metro);
+    await metro.waitUntilReady(() => isPortInUse(PORTS.metro));
+    return Promise.race([
+      task(),
+      reportExit('The emulators', emulators),
+      reportExit('Metro', metro),
+    ]);
+  }
+
+  try {
+    return await Promise.race([startAndRunTask(), interrupted]);
+  } finally {
+    await Promise.all(services.map((service) => service.stop()));
+  }
+}
+
+async function reportExit(name: string, service: ChildService): Promise<number> {
+  await service.exited;
+  console.log(`${name} stopped.`);
+  return 1;
+}

@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { defineContract } from '../callable/contract';
+import { personalitySchema, petNameSchema } from '../documents/pet';
+import { profileSettingsSchema } from '../documents/profile';
+
+export const onboardingChoicesSchema = profileSettingsSchema
+  .pick({ defaultCurrency: true, reminderTime: true, isAiEnabled: true })
+  .extend({ petName: petNameSchema, personality: personalitySchema });
+
+export type OnboardingChoices = z.infer<typeof onboardingChoicesSchema>;
+
+export const completeOnboardingContract = defineContract({
+  name: 'completeOnboarding',
+  request: onboardingChoicesSchema,
+  response: z.object({}),
+});
