@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { toMinorUnits, validateAmount, type AmountResult } from '../money/amount';
 import { getMinorDigits, isKnownCurrency, type CurrencyCode } from '../money/currency';
 import type { DecimalMark } from '../money/decimal-text';
@@ -18,6 +20,7 @@ const MAX_CELL_LENGTH = 40;
 const FLOAT_ARTEFACT_DIGIT_COUNT = 8;
 
 const AMOUNT_SHAPE = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
+const SCIENTIFIC_NOTATION = /\b\d([.,]\d+)?e[+-]0?\d$/;
 const CURRENCY_SYMBOL = /(?:\b[a-z]{1,3})?\$|[£¢¤¥\u20a0-\u20bf฿\\円元원\ufffd]/g;
 const CURRENCY_ABBREVIATION =
   /^(kr|zł|zl|ft|kc|lei|rs|rp|rm|r|s?fr|tl|kn|ksh|rmb|euros?|руб|р|грн|лв|đ)$/;
@@ -30,10 +33,16 @@ const CURRENCY_BY_SYMBOL: [string, CurrencyCode][] = [
 ];
 const GROUPED_INTEGER = /^(\d*|\d{1,3}([.,]\d{2,3})*[.,]\d{3})$/;
 
+function expandExponent(numberText: string): string {
+  const decimalText = new Big(numberText.replace(',', '.')).toFixed();
+  return numberText.includes(',') ? decimalText.replace('.', ',') : decimalText;
+}
+
 /** Splits `text` into its number, sign, marker and currency. Returns null when it contains anything else. */
 export function parseAmountCell(text: string): AmountCell | null {
   if (text.length > MAX_CELL_LENGTH) return null;
   const amountText = foldText(text)
+    .replace(SCIENTIFIC_NOTATION, expandExponent)
     .replace(/(\d)[.,]-{1,2}(?!\d)/, '$1') // "12,-" means 12.00, not minus 12.
     .replace(/([a-zа-я])\./g, '$1 ');
   const [, prefix = '', digits, suffix = ''] = AMOUNT_SHAPE.exec(amountText) ?? [];

@@ -35,6 +35,9 @@ const MONTH_PATTERNS = [
 const TIME_SUFFIX =
   /(?:[\s,t]+|\s+(?:at|um|-)\s+)\d{1,2}(?::\d\d|\.\d\d\.\d\d)[\d:.]*\s*(?:[ap]\.?m\.?)?\s*(?:[a-z]{1,4})?\s*(?:[+-][\d:]{1,5})?$/;
 const TIME_PREFIX = /^\d{1,2}:\d\d(?::\d\d)?\s*(?:[ap]m)?,?\s+/;
+const OFX_ZONE_SUFFIX = /(\.\d{3})?\[.*\]$/;
+/** Heisei years count from 1988 and Reiwa years from 2018. */
+const JAPANESE_ERA_YEAR = /^(h|r|平成|令和) ?(\d{1,2})(?=[./年]\d+[./月])/;
 const WEEKDAY =
   /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+|^(?:mo|di|mi|do|fr|sa|so)\.?,?\s+|\s*\([^\d)]{1,3}\)$/;
 const DATE_SHAPE = /^[a-z\d]+(?:[\s,./'-]+[a-z\d]+){0,2}\.?$/;
@@ -43,6 +46,10 @@ function splitDateTokens(text: string): string[] {
   if (text.length > MAX_CELL_LENGTH || !/[\d０-９]/.test(text)) return [];
   const dateText = foldText(text)
     .replace(/^(?:'|=")|"$/g, '')
+    .replace(JAPANESE_ERA_YEAR, (_, era: string, year: string) =>
+      String((/h|平/.test(era) ? 1988 : 2018) + Number(year)),
+    )
+    .replace(OFX_ZONE_SUFFIX, '')
     .replace(TIME_SUFFIX, '')
     .replace(TIME_PREFIX, '')
     .replace(WEEKDAY, '')

@@ -3,9 +3,9 @@ import { foldText } from './fold-text';
 export type Direction = 'debit' | 'credit';
 
 const DEBIT_MARKER =
-  /^(-|d|dr|db|dbit|deb|debit|debet|debito|debe|s|soll|af|out|outflow|expense|withdrawal|purchase|sale|charge|fee|cargo|gasto|despesa|saida|depense|ausgabe|belastung|addebito|uscita|obciazenie|支出|出金|支払|출금|расход|списание)s?$/;
+  /^(-|d|dr|db|dbit|deb|debit|debet|debito|debe|s|soll|af|o|out|outflow|expense|withdrawal|purchase|sale|charge|fee|cargo|gasto|despesa|saida|depense|ausgabe|belastung|addebito|uscita|obciazenie|支出|出金|支払|출금|расход|списание)s?$/;
 const CREDIT_MARKER =
-  /^(\+|c|cr|k|crdt|cred|credit|kredit|credito|haber|h|haben|bij|in|inflow|income|deposit|refund|return|reversal|abono|ingreso|receita|entrada|revenu|einnahme|gutschrift|accredito|entrata|uznanie|收入|収入|入金|입금|доход|пополнение)s?$/;
+  /^(\+|c|cr|k|crdt|cred|credit|kredit|credito|haber|h|haben|bij|i|in|inflow|income|deposit|refund|return|reversal|abono|ingreso|receita|entrada|revenu|einnahme|gutschrift|accredito|entrata|uznanie|收入|収入|入金|입금|доход|пополнение)s?$/;
 
 /** Wording that implies money coming in, wherever it appears in a row. */
 const CREDIT_WORDING =

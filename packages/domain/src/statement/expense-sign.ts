@@ -1,6 +1,11 @@
 import { parseAmountCell } from './amount-cell';
 import { getRatio, sampleRows, type ColumnProfile } from './column-profile';
-import { createIndicatorReader, findDirectionWording, type Direction } from './direction-terms';
+import {
+  createIndicatorReader,
+  findDirectionWording,
+  parseDirectionMarker,
+  type Direction,
+} from './direction-terms';
 import type { HeaderRole } from './header-terms';
 import type { ColumnMapping, ExpenseSign } from './statement-mapping';
 import { getColumnTexts, type StatementTable } from './statement-table';
@@ -16,6 +21,14 @@ const PRIOR_WEIGHT = 0.55;
 const ACCOUNT_TYPE_WEIGHT = 0.5;
 const WORDING_WEIGHT = 2;
 
+function getRowWording(cells: string[], mapping: ColumnMapping): Direction | null {
+  // Only a card issuer describes a row as nothing but "Payment".
+  if (mapping.descriptionColumns.slice(0, 1).some((index) => /^payment$/i.test(cells[index] ?? '')))
+    return 'credit';
+  const markers = cells.filter((cell) => cell.length > 1).map(parseDirectionMarker);
+  return markers.find(Boolean) ?? findDirectionWording(cells.join(' '));
+}
+
 function listSignedRows(table: StatementTable, mapping: ColumnMapping): SignedRow[] {
   const rows = sampleRows(table.rows);
   const indicatorTexts = getColumnTexts(rows, mapping.indicatorColumn);
@@ -27,7 +40,7 @@ function listSignedRows(table: StatementTable, mapping: ColumnMapping): SignedRo
     return {
       isNegative: amount.isNegative,
       marker,
-      wording: findDirectionWording(cells.join(' ')),
+      wording: getRowWording(cells, mapping),
     };
   });
 }
@@ -42,7 +55,7 @@ function getWordingScore(rows: SignedRow[]): number {
   const votes = rows.flatMap(({ isNegative, wording }) =>
     wording ? [(wording === 'debit') === isNegative ? 1 : -1] : [],
   );
-  return votes.reduce((sum, vote) => sum + vote, 0) / (votes.length + 1);
+  return votes.reduce((sum, vote) => sum + vote, 0) / (votes.length + 2);
 }
 
 /**
@@ -64,7 +77,7 @@ export function inferExpenseSign(
   const hasRole = (role: HeaderRole): number =>
     Number(columns.some(({ roles }) => roles.includes(role)));
   const accountTypeScore =
-    Math.max(hasRole('balance'), hasRole('bankAccount')) || -hasRole('cardAccount');
+    Math.max(hasRole('balance'), hasRole('bankAccount')) - hasRole('cardAccount');
   const majorityScore = 2 * getRatio(rows, ({ isNegative }) => isNegative) - 1;
   const score =
     PRIOR_WEIGHT +

@@ -26,15 +26,15 @@ const PATTERN_BY_ROLE = {
   payee:
     /payee|merchant|^name|naam|counter ?party|beneficia|empf.{0,3}nger|beg.{0,3}nstigter|partner ?(name|nev)|recipient|vendor|mottagare|saaja|odbiorca|kontrahent|estabelecimento|comercio|利用店|利用先|店名|交易对方|가맹점/,
   description:
-    /descri|narrat|particular|detail|beschreibung|verwendungszweck|libell|intitule|concepto|historico|lancamento|causale|omschrijving|beskriv|forklaring|^te(x|ks)t|^title|rubrik|\bopis|popis|tytul|kozlemeny|aciklama|keterangan|описание|назначение|摘要|内容|内訳|商品|적요|내용/,
+    /descri|^desc$|narrat|particular|detail|beschreibung|verwendungszweck|libell|intitule|concepto|historico|lancamento|causale|omschrijving|beskriv|forklaring|^te(x|ks)t|^title|rubrik|\bopis|popis|tytul|kozlemeny|aciklama|keterangan|описание|назначение|摘要|内容|内訳|商品|적요|내용/,
   note: /memo|note|remark|comment|reference|message|buchungstext|mededeling|備考|メモ/,
   holder:
-    /member|holder|inhaber|^account|^card\b|^(konto|bank) ?name|titular|titulaire|利用者|paid by/,
+    /member|holder|inhaber|^account|^user|^card\b|^(konto|bank) ?name|titular|titulaire|利用者|paid by/,
   currency:
     /currency|\bccy\b|w.{0,3}hrung|devise|moneda|moeda|divisa|valuta|waluta|\bmena\b|munt|devizanem|валюта|通貨|币种/,
   category: /categor|kategor|カテゴリ/,
   status: /^(status|state|etat|estado|stato|статус)$|transaction status/,
-  cardAccount: /card ?(member|holder|no|number)|利用金額|利用店/,
+  cardAccount: /card ?(member|holder|no|number)|merchant|利用金額|利用店/,
   bankAccount: /iban|\bbic\b|\bblz\b|sort code|check|cheque/,
 };
 

@@ -16,7 +16,7 @@ export function findDateColumn(columns: ColumnProfile[]): ColumnProfile | null {
 function scoreDescriptionColumn(column: ColumnProfile): number {
   const textRatio =
     column.wordRatio - Math.max(column.numberRatio, column.dateRatio, column.currencyRatio);
-  if (textRatio <= 0) return 0;
+  if (textRatio <= 0 || column.roles.includes('status')) return 0;
   const roleScore = sumRoleWeights(column, {
     payee: 2.5,
     description: 2,
@@ -24,7 +24,6 @@ function scoreDescriptionColumn(column: ColumnProfile): number {
     holder: -3,
     otherNumber: -1,
     category: -1.5,
-    status: -2,
   });
   const identifierRatio = getRatio(column.texts, (text) => /^\S*\d{4}\S*$/.test(text));
   const phraseRatio = getRatio(column.texts, (text) => text.includes(' '));
@@ -50,7 +49,10 @@ export function findIndicatorColumn(
   if (amountColumn.amounts.some((amount) => amount?.isNegative)) return null;
   return findBestColumn(columns, (column) => {
     const isLabel = sumRoleWeights(column, { status: 1, payee: 1, category: 1, holder: 1 }) > 0;
-    const isPlaceholder = column.texts.every((text) => text === '' || text === '-');
+    // A constant "-" or "C" is a placeholder or a status code, unless the heading says otherwise.
+    const isPlaceholder =
+      column.filledRatio === 0 ||
+      (!column.roles.includes('credit') && column.texts.every((text) => /^[cik]$/i.test(text)));
     const isIndicator = column.indicatorRatio >= column.filledRatio * MIN_INDICATOR_SHARE;
     if (isLabel || isPlaceholder || !isIndicator || column.indicatorRatio === 0) return 0;
     // A balance can have a marker column of its own, so the nearer column wins.

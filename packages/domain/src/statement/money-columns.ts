@@ -24,7 +24,7 @@ function isNumberColumn(column: ColumnProfile): boolean {
   return !isDateColumn && column.numberRatio >= column.filledRatio * MIN_NUMBER_SHARE;
 }
 
-/** Ignores separators, which is exact between cells with the same number of decimals. */
+/** Returns hundredths, taking a final separator before one or two digits as the decimal mark. */
 function toComparableNumber(amount: AmountCell | null | undefined): number {
   if (!amount) return NaN;
   const [, integerText = '', fractionText = ''] =
@@ -61,7 +61,8 @@ function scoreMoneyContent(column: ColumnProfile): number {
 }
 
 function scoreAmountColumn(column: ColumnProfile, columns: ColumnProfile[]): number {
-  if (getCoverage(column) === 0) return 0;
+  const isBalance = column.roles.includes('balance') && !column.roles.includes('amount');
+  if (getCoverage(column) === 0 || isBalance) return 0;
   const isNamed = column.roles.some((role) => ['amount', 'debit', 'credit'].includes(role));
   const roleScore = sumRoleWeights(column, {
     billed: 1,
@@ -85,7 +86,7 @@ function findNamedSide(columns: ColumnProfile[], side: 'debit' | 'credit'): Colu
       balance: -9,
       date: -9,
     });
-    return 2 + getCoverage(column) + roleScore;
+    return 1 + Number(isNumberColumn(column)) + getCoverage(column) + roleScore;
   });
 }
 
@@ -123,5 +124,5 @@ export function findMoneyColumns(columns: ColumnProfile[]): MoneyColumns | null 
 
   const isCompleteAmount = amount.roles.includes('amount') && getCoverage(amount) >= 1;
   const unnamedPair = isCompleteAmount ? null : findUnnamedPair(numberColumns);
-  return findNamedPair(numberColumns, amount) ?? unnamedPair ?? { amount, credit: null };
+  return findNamedPair(columns, amount) ?? unnamedPair ?? { amount, credit: null };
 }

@@ -9,10 +9,12 @@ import { getRatio, isBlankCell, sampleRows } from './column-profile';
 import type { StatementRow } from './csv-rows';
 import { parseDateCell } from './date-cell';
 import { createIndicatorReader, type Direction } from './direction-terms';
+import { getHeaderRoles } from './header-terms';
 import { hasShiftedCells, isBalanceRow, isFailedStatus, isTotalRow } from './row-kinds';
 import { assertStatementRowCount } from './statement-error';
 import type { CompleteMapping } from './statement-mapping';
 import { getColumnTexts, type StatementTable } from './statement-table';
+import { isNamedHeader } from './table-sections';
 
 export interface StatementTransaction {
   line: number;
@@ -141,7 +143,7 @@ function readRow(row: StatementRow, context: ReadingContext): StatementTransacti
   const dateText = getCell(row, mapping.dateColumn);
   const date = parseDateCell(dateText, mapping.dateOrder, table);
   if (date === null) {
-    if (isTotalRow(row)) return skipRow(row, 'summary');
+    if (isTotalRow(row) || isNamedHeader(row)) return skipRow(row, 'summary');
     return dateText ? skipRow(row, 'invalidDate', dateText) : skipRow(row, 'missingDate');
   }
   if (
@@ -160,11 +162,14 @@ function createContext(table: StatementTable, mapping: CompleteMapping): Reading
     );
     return getRatio(amounts, ({ isNegative }) => isNegative) > 0.5;
   };
+  // Card issuers write payments as negative credits; in an account with a balance they are reversals.
+  const hasBalance = table.header?.cells.some((cell) => getHeaderRoles(cell).includes('balance'));
+  const signedColumns = hasBalance ? [mapping.amountColumn] : listMoneyColumns(mapping);
   return {
     table,
     mapping,
     readIndicator: createIndicatorReader(getColumnTexts(table.rows, mapping.indicatorColumn)),
-    negativeColumns: new Set(listMoneyColumns(mapping).filter(isMostlyNegative)),
+    negativeColumns: new Set(signedColumns.filter(isMostlyNegative)),
   };
 }
 

@@ -37,8 +37,6 @@ export function hasShiftedCells(
       !/\.\d\d?$/.test(cells[index] ?? ''),
   );
   const hasSurplusContent = cells.slice(expectedCellCount).some(Boolean);
-  const isAfterDescription = mapping.descriptionColumns.some(
-    (index) => index < mapping.amountColumn,
-  );
+  const isAfterDescription = (mapping.descriptionColumns[0] ?? 0) < mapping.amountColumn;
   return isAmountSplit || (hasSurplusContent && isAfterDescription);
 }

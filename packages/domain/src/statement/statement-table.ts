@@ -1,11 +1,10 @@
 import type { IsoDate } from '../calendar/dates';
+import { mapInSlices } from '../scheduling/map-in-slices';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
-import { parseAmountCell } from './amount-cell';
 import { detectDelimiter, hasDateAndAmount, parseCsvRows, type StatementRow } from './csv-rows';
-import { isDateCell } from './date-cell';
-import { getHeaderRoles } from './header-terms';
 import { StatementError } from './statement-error';
 import { decodeStatementText } from './statement-text';
+import { createSectionAligner, hasOnlyLabels, isNamedHeader } from './table-sections';
 
 export interface StatementTable {
   header: StatementRow | null;
@@ -23,22 +22,6 @@ const MIN_HEADER_FILL_RATIO = 0.6;
 
 function countFilledCells({ cells }: StatementRow): number {
   return cells.filter(Boolean).length;
-}
-
-function hasOnlyLabels({ cells }: StatementRow): boolean {
-  return !cells.some((cell) => isDateCell(cell) || parseAmountCell(cell));
-}
-
-/** Whether `row` names a date column and, separately, a money column. */
-export function isNamedHeader(row: StatementRow): boolean {
-  if (countFilledCells(row) < 2 || !hasOnlyLabels(row)) return false;
-  const cellRoles = row.cells.map(getHeaderRoles);
-  const dateIndex = cellRoles.findIndex((roles) => roles.includes('date'));
-  const hasMoneyColumn = cellRoles.some(
-    (roles, index) =>
-      index !== dateIndex && roles.some((role) => role === 'amount' || role === 'debit'),
-  );
-  return dateIndex >= 0 && hasMoneyColumn;
 }
 
 function getMostCommonCellCount(rows: StatementRow[]): number {
@@ -76,6 +59,11 @@ function isTitleRow(row: StatementRow, header: StatementRow): boolean {
   return !(isWide && !row.cells[0]?.endsWith(':') && hasDateAndAmount(row.cells));
 }
 
+async function listBodyRows(rows: StatementRow[], header: StatementRow): Promise<StatementRow[]> {
+  const alignedRows = await mapInSlices(rows, createSectionAligner(header));
+  return alignedRows.filter((row) => !isTitleRow(row, header));
+}
+
 /** Reads a CSV file's bytes into its header and body. Throws StatementError when the file is refused. */
 export async function readStatementTable(bytes: Uint8Array): Promise<StatementTable> {
   const text = await decodeStatementText(bytes);
@@ -85,7 +73,7 @@ export async function readStatementTable(bytes: Uint8Array): Promise<StatementTa
   await yieldToEventLoop();
 
   const header = findHeader(allRows);
-  const rows = header ? allRows.filter((row) => !isTitleRow(row, header)) : allRows;
+  const rows = header ? await listBodyRows(allRows, header) : allRows;
   if (rows.length === 0) throw new StatementError('noTransactions');
   const columnCount = Math.max(header?.cells.length ?? 0, getMostCommonCellCount(rows));
   return { header, rows, columnCount, delimiter, periodEnd: null };
