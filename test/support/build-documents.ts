@@ -1,6 +1,9 @@
 import { getMonthOf } from '@tallypaw/domain/calendar/dates';
-import type { Entry } from '@tallypaw/domain/documents/entry';
+import type { Budget } from '@tallypaw/domain/documents/budget';
+import { compareEntries, type Entry } from '@tallypaw/domain/documents/entry';
 import type { RecurringRule } from '@tallypaw/domain/documents/recurring-rule';
+import type { ConversionTarget } from '@tallypaw/domain/money/conversion';
+import type { EntriesByMonth } from '@tallypaw/domain/spending/ledger';
 
 let documentCount = 0;
 

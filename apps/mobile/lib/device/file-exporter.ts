@@ -1,9 +1,9 @@
+import { yieldToEventLoop } from '@tallypaw/domain/scheduling/yield-to-event-loop';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileExporter } from '@/lib/services/file-exporter';
-import { yieldToEventLoop } from '@/lib/yield-to-event-loop';
 
 /** iOS takes page margins from this option; Android takes them from the document's `@page` rule. */
 const IOS_PAGE_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
