@@ -40,7 +40,7 @@ function forEachRow(text: string, delimiter: string, onRow: (row: StatementRow) 
 
   // Papaparse recognises an opening quote only directly after the delimiter.
   const csvText = text.replace(
-    new RegExp(`([${delimiter}]) {1,8}"(?![${delimiter}\n])`, 'g'),
+    new RegExp(`([${delimiter}]) {1,8}"(?![${delimiter}"\n]|$)`, 'g'),
     '$1"',
   );
   Papa.parse<string[]>(csvText, {

@@ -11,6 +11,8 @@ export interface DuplicateMatch {
 
 const DESCRIPTION_PREFIX_LENGTH = 10;
 const MAX_DAY_DISTANCE = 3;
+/** Nearest first; earlier before later, because a bank books a purchase after it is made. */
+const DAY_OFFSETS = [0, -1, 1, -2, 2, -MAX_DAY_DISTANCE, MAX_DAY_DISTANCE];
 const DAY_MS = 86_400_000;
 
 /** Returns the dates of the entries that can match a transaction in `range`. */
@@ -27,27 +29,26 @@ function getDescriptionPrefix(text: string): string {
     .trimEnd();
 }
 
-/** Both dates parse as UTC midnight, so daylight saving has no effect. */
-function getDayDistance(entry: Entry, transaction: StatementTransaction): number {
-  return Math.abs(Date.parse(entry.date) - Date.parse(transaction.date)) / DAY_MS;
+/** The date parses as UTC midnight, so daylight saving has no effect on `dayOffset`. */
+function getIndexKey(
+  { amountMinor, currency, date }: Pick<Entry, 'amountMinor' | 'currency' | 'date'>,
+  isCredit: boolean,
+  dayOffset: number,
+): string {
+  return `${isCredit ? -amountMinor : amountMinor} ${currency} ${Date.parse(date) / DAY_MS + dayOffset}`;
 }
 
-function groupByAmount(
+async function indexEntries(
   entries: readonly Entry[],
-  transactions: StatementTransaction[],
-): Map<number, Set<Entry>> {
-  const entriesByAmount = new Map(
-    transactions.map(({ amountMinor }) => [amountMinor, new Set<Entry>()]),
-  );
-  for (const entry of entries) entriesByAmount.get(entry.amountMinor)?.add(entry);
-  return entriesByAmount;
-}
-
-function isExactMatch(entry: Entry, transaction: StatementTransaction): boolean {
-  return (
-    entry.date === transaction.date &&
-    getDescriptionPrefix(entry.note) === getDescriptionPrefix(transaction.description)
-  );
+  amounts: Set<number>,
+): Promise<Map<string, Entry[]>> {
+  const entriesByKey = new Map<string, Entry[]>();
+  const candidates = entries.filter(({ amountMinor }) => amounts.has(amountMinor));
+  await mapInSlices(candidates, (entry) => {
+    const key = getIndexKey(entry, entry.isRefund, 0);
+    entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
+  });
+  return entriesByKey;
 }
 
 /**
@@ -58,39 +59,31 @@ export async function matchDuplicates(
   transactions: StatementTransaction[],
   entries: readonly Entry[],
 ): Promise<(DuplicateMatch | null)[]> {
-  const unmatchedEntries = groupByAmount(entries, transactions);
-  const claimEntry = (
-    transaction: StatementTransaction,
-    kind: DuplicateMatch['kind'],
-    isMatch: (entry: Entry) => boolean,
-  ): DuplicateMatch | null => {
-    const candidates = unmatchedEntries.get(transaction.amountMinor) ?? new Set<Entry>();
-    for (const entry of candidates) {
-      const isSameMoney =
-        entry.currency === transaction.currency && entry.isRefund === transaction.isCredit;
-      if (isSameMoney && isMatch(entry)) {
-        candidates.delete(entry);
-        return { kind, entry };
-      }
-    }
-    return null;
-  };
+  const amounts = new Set(transactions.map(({ amountMinor }) => amountMinor));
+  const unmatchedEntries = await indexEntries(entries, amounts);
 
-  let matches = await mapInSlices(transactions, (transaction) =>
-    claimEntry(transaction, 'exact', (entry) => isExactMatch(entry, transaction)),
-  );
-  for (let distance = 0; distance <= MAX_DAY_DISTANCE; distance++) {
-    const earlierMatches = matches;
-    matches = await mapInSlices(
-      transactions,
-      (transaction, index) =>
-        earlierMatches[index] ??
-        claimEntry(
-          transaction,
-          'possible',
-          (entry) => entry.mode !== 'import' && getDayDistance(entry, transaction) === distance,
-        ),
-    );
+  function claimEntry(
+    transaction: StatementTransaction,
+    dayOffset: number,
+    isMatch: (entry: Entry) => boolean,
+  ): Entry | undefined {
+    const candidates =
+      unmatchedEntries.get(getIndexKey(transaction, transaction.isCredit, dayOffset)) ?? [];
+    const index = candidates.findIndex(isMatch);
+    return index < 0 ? undefined : candidates.splice(index, 1)[0];
+  }
+
+  const matches = await mapInSlices(transactions, (transaction): DuplicateMatch | null => {
+    const prefix = getDescriptionPrefix(transaction.description);
+    const entry = claimEntry(transaction, 0, ({ note }) => getDescriptionPrefix(note) === prefix);
+    return entry ? { kind: 'exact', entry } : null;
+  });
+  for (const dayOffset of DAY_OFFSETS) {
+    await mapInSlices(transactions, (transaction, index) => {
+      if (matches[index]) return;
+      const entry = claimEntry(transaction, dayOffset, ({ mode }) => mode !== 'import');
+      if (entry) matches[index] = { kind: 'possible', entry };
+    });
   }
   return matches;
 }

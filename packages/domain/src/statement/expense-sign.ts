@@ -51,6 +51,29 @@ function getSignFromMarkers(rows: SignedRow[], hasLabels: boolean): ExpenseSign 
   return hasLabels || rows.some(({ marker }) => marker === 'credit') ? 'positive' : 'negative';
 }
 
+/** A type column such as Expense/Refund that agrees with the signs on every row settles their meaning. */
+function getSignFromTypeColumn(
+  columns: ColumnProfile[],
+  mapping: ColumnMapping,
+): ExpenseSign | null {
+  const amounts = columns[mapping.amountColumn]?.amounts ?? [];
+  const typeColumn = columns.find(
+    ({ index, indicatorRatio, texts }) =>
+      indicatorRatio === 1 &&
+      texts.every((text) => text.length > 1) &&
+      index !== mapping.descriptionColumns[0] &&
+      index !== mapping.categoryColumn,
+  );
+  const signs = typeColumn?.texts.flatMap((text, row): ExpenseSign[] => {
+    const amount = amounts[row];
+    if (!amount) return [];
+    return [
+      (parseDirectionMarker(text) === 'debit') === amount.isNegative ? 'negative' : 'positive',
+    ];
+  });
+  return new Set(signs).size === 1 ? (signs?.[0] ?? null) : null;
+}
+
 function getWordingScore(rows: SignedRow[]): number {
   const votes = rows.flatMap(({ isNegative, wording }) =>
     wording ? [(wording === 'debit') === isNegative ? 1 : -1] : [],
@@ -71,7 +94,7 @@ export function inferExpenseSign(
   const hasLabels = getColumnTexts(table.rows, mapping.indicatorColumn).some(
     (text) => text.length > 6,
   );
-  const markerSign = getSignFromMarkers(rows, hasLabels);
+  const markerSign = getSignFromMarkers(rows, hasLabels) ?? getSignFromTypeColumn(columns, mapping);
   if (markerSign) return markerSign;
 
   const hasRole = (role: HeaderRole): number =>

@@ -5,7 +5,7 @@ import { foldText } from './fold-text';
  * `foldText` with punctuation turned into spaces. One name can have several roles: "Debit amount".
  */
 const PATTERN_BY_ROLE = {
-  date: /date|datum|dato\b|fecha|\bdata\b|\bdt\b|tarih|paiva|\bpvm\b|tanggal|ngay|(buchungs|bokforings|transaktions|umsatz|reskontra)(tag|dag)|^buchung$|^posted|^time|^day$|^dia$|^created|дата|ημερομηνια|תאריך|日$|日付|日期|日時|时间|時間|일자|일시|날짜/,
+  date: /date|datum|dato\b|fecha|\bdata\b|\bdt\b|tarih|paiva|\bpvm\b|tanggal|ngay|(buchungs|bokforings|transaktions|umsatz|reskontra)(tag|dag)|^buchung$|bucht am|^posted|^time|^day$|^dia$|^created|дата|ημερομηνια|תאריך|日$|日付|日期|日時|时间|時間|일자|일시|날짜/,
   purchaseDate:
     /trans|purchase|start|beleg|umsatz|kauf|operac|operaz|operat|achat|compra|\btxn\b|authori[sz]|created|операци|利用|取引|交易/,
   settlementDate:
@@ -24,10 +24,10 @@ const PATTERN_BY_ROLE = {
   otherNumber:
     /\b(id|no|nr|num|ref|code|mcc|fees?|rate|tax|vat|points|zip|year|check|cheque|chq|serial|card|account|konto|blz|iban|quantity|qty|time)\b|number|nummer|numero|referen|kurs|gebuhr|commission|cashback|番号|回数|手数料/,
   payee:
-    /payee|merchant|^name|naam|counter ?party|beneficia|empf.{0,3}nger|beg.{0,3}nstigter|partner ?(name|nev)|recipient|vendor|mottagare|saaja|odbiorca|kontrahent|estabelecimento|comercio|利用店|利用先|店名|交易对方|가맹점/,
+    /payee|merchant|^name|naam|partner nev|counter ?party|beneficia|empf.{0,3}nger|beg.{0,3}nstigter|partner ?name|recipient|vendor|mottagare|saaja|odbiorca|kontrahent|estabelecimento|comercio|利用店|利用先|店名|交易对方|가맹점/,
   description:
     /descri|^desc$|narrat|particular|detail|beschreibung|verwendungszweck|libell|intitule|concepto|historico|lancamento|causale|omschrijving|beskriv|forklaring|^te(x|ks)t|^title|rubrik|\bopis|popis|tytul|kozlemeny|aciklama|keterangan|описание|назначение|摘要|内容|内訳|商品|적요|내용/,
-  note: /memo|note|remark|comment|reference|message|buchungstext|mededeling|備考|メモ/,
+  note: /memo|purpose|buchungsinfo|note|remark|comment|reference|message|buchungstext|mededeling|備考|メモ/,
   holder:
     /member|holder|inhaber|^account|^user|^card\b|^(konto|bank) ?name|titular|titulaire|利用者|paid by/,
   currency:

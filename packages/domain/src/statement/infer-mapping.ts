@@ -78,12 +78,14 @@ async function inferDecimalMark(
     getColumnTexts(table.rows, index),
   );
   const amounts = (await mapInSlices(texts, parseAmountCell)).filter((amount) => amount !== null);
-  const balances = columns
-    .filter(({ roles }) => roles.includes('balance'))
+  const otherAmounts = columns
+    .filter(
+      ({ roles, dateRatio }) => table.header && dateRatio === 0 && !roles.includes('otherNumber'),
+    )
     .flatMap((column) => column.amounts.filter((amount) => amount !== null));
   return (
     detectDecimalMark(amounts) ??
-    detectDecimalMark(balances) ??
+    detectDecimalMark(otherAmounts) ??
     getConventionalDecimalMark(amounts, table, currency)
   );
 }

@@ -33,7 +33,14 @@ function scoreDescriptionColumn(column: ColumnProfile): number {
 
 /** Returns the text columns, best first. Later ones describe the rows in which the first is empty. */
 export function findDescriptionColumns(columns: ColumnProfile[]): ColumnProfile[] {
-  return columns
+  const hasNamedColumn = columns.some(
+    (column) => sumRoleWeights(column, { payee: 1, description: 1 }) > 0,
+  );
+  const candidates = columns.filter(
+    (column) =>
+      !hasNamedColumn || sumRoleWeights(column, { payee: 1, description: 1, note: 1 }) > 0,
+  );
+  return candidates
     .map((column) => ({ column, score: scoreDescriptionColumn(column) }))
     .filter(({ score }) => score > 0)
     .sort((left, right) => right.score - left.score || left.column.index - right.column.index)
@@ -48,7 +55,8 @@ export function findIndicatorColumn(
 ): ColumnProfile | null {
   if (amountColumn.amounts.some((amount) => amount?.isNegative)) return null;
   return findBestColumn(columns, (column) => {
-    const isLabel = sumRoleWeights(column, { status: 1, payee: 1, category: 1, holder: 1 }) > 0;
+    const isLabel =
+      sumRoleWeights(column, { status: 1, description: 1, payee: 1, category: 1, holder: 1 }) > 0;
     // A constant "-" or "C" is a placeholder or a status code, unless the heading says otherwise.
     const isPlaceholder =
       column.filledRatio === 0 ||

@@ -22,6 +22,11 @@ export function isFailedStatus(text: string): boolean {
   return FAILED_STATUS.test(foldText(text));
 }
 
+/** Whether two cells are the halves of "1,234.56" or "12,50". */
+function isSplitNumber(leftText = '', rightText = ''): boolean {
+  return /^\D*\d+(\.\d{3})*$/.test(leftText) && /^(\d\d?|\d{3}(\.\d+)?)\D*$/.test(rightText);
+}
+
 /** Whether an unquoted delimiter inside a cell has moved or split the row's amount. */
 export function hasShiftedCells(
   { cells }: StatementRow,
@@ -30,12 +35,10 @@ export function hasShiftedCells(
   delimiter: string | null,
 ): boolean {
   if (cells.length <= expectedCellCount) return false;
-  const isAmountSplit = [mapping.amountColumn, mapping.creditColumn ?? mapping.amountColumn].some(
-    (index) =>
-      delimiter === ',' &&
-      /^\D*[\d.]*\d,(\d\d?|\d{3}(\.\d+)?)\D*$/.test(cells.slice(index, index + 2).join()) &&
-      !/\.\d\d?$/.test(cells[index] ?? ''),
-  );
+  const moneyColumns = [mapping.amountColumn, mapping.creditColumn ?? mapping.amountColumn];
+  const isAmountSplit =
+    delimiter === ',' &&
+    moneyColumns.some((index) => isSplitNumber(cells[index], cells[index + 1]));
   const hasSurplusContent = cells.slice(expectedCellCount).some(Boolean);
   const isAfterDescription = (mapping.descriptionColumns[0] ?? 0) < mapping.amountColumn;
   return isAmountSplit || (hasSurplusContent && isAfterDescription);

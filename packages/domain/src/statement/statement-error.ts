@@ -11,7 +11,7 @@ const MESSAGE_BY_CODE = {
   spreadsheet: 'file is a spreadsheet workbook or ZIP archive, expected CSV text',
   image: 'file is an image, expected CSV text',
   otherFormat: 'file is OFX, QIF, XML, HTML, RTF or JSON, expected CSV text',
-  notText: 'file is binary data or UTF-16 without a byte order mark, expected CSV text',
+  notText: 'file is binary data or in an unsupported encoding, expected CSV text',
   noTransactions: 'file has no row with both a full date and an amount',
 };
 

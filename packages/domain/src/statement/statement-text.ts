@@ -36,7 +36,8 @@ async function getEncodingSample(bytes: Uint8Array): Promise<Uint8Array> {
     return index < 0 ? null : chunkIndex * CHUNK_BYTE_COUNT + index;
   });
   const start = offsets.find((offset) => offset !== null) ?? 0;
-  const sampleStart = Math.max(0, start - ENCODING_SAMPLE_BYTE_COUNT / 2);
+  // An even offset keeps two-byte code units aligned.
+  const sampleStart = Math.max(0, start - (start % 2) - ENCODING_SAMPLE_BYTE_COUNT / 2);
   return bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTE_COUNT);
 }
 
