@@ -1,0 +1,17 @@
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { AppLifecycle, LifecycleState } from '@/lib/services/app-lifecycle';
+
+function toLifecycleState(status: AppStateStatus): LifecycleState {
+  return status === 'background' || status === 'inactive' ? status : 'active';
+}
+
+export const deviceAppLifecycle: AppLifecycle = {
+  getState: () => toLifecycleState(AppState.currentState),
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (status) =>
+      listener(toLifecycleState(status)),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,131 @@
+import { getTrailingRange, listMonthsInRange } from '@tallypaw/domain/calendar/dates';
+import { selectCategoryLabels } from '@tallypaw/domain/documents/category';
+import { getChangedFields, mergeChanges } from '@tallypaw/domain/documents/changes';
+import { assertEntryDate, createEntry } from '@tallypaw/domain/documents/create-entry';
+import {
+  listEntryCategoryIds,
+  type Entry,
+  type EntryChanges,
+  type EntryDraft,
+} from '@tallypaw/domain/documents/entry';
+import { getReplyMonth, type Reply } from '@tallypaw/domain/documents/reply';
+import { getSharingChanges } from '@tallypaw/domain/household/sharing';
+import { splitIntoBatches } from '@tallypaw/domain/mutations/handler';
+import type { Mutation } from '@tallypaw/domain/mutations/mutation';
+import { AVERAGE_DAY_COUNT, evaluateTone, type ToneFacts } from '@tallypaw/domain/pet/tone';
+
+import type { AccountSession } from './account-session';
+import { getHouseholdLedger } from './account-store';
+import { getRewardContext } from './reward-actions';
+
+export interface LogResult {
+  entry: Entry;
+  xpGained: number;
+  /** Whether this was the day's first log, which grants the bonus and one food. */
+  isNewDay: boolean;
+  facts: ToneFacts;
+}
+
+export type EntryEdits = Omit<EntryChanges, 'householdId' | 'categoryLabels'>;
+
+export function buildEntry(session: AccountSession, draft: EntryDraft): Entry {
+  const { profile, categories, today } = session.getState();
+  const { createId, clock } = session.services;
+  const createdAt = clock.now().getTime();
+  return createEntry(draft, { id: createId(), profile, categories, today, createdAt });
+}
+
+/** Stores `mutations`, one of which adds `entry` with a reward, and reports what followed. */
+export async function dispatchLog(
+  session: AccountSession,
+  entry: Entry,
+  mutations: Mutation[],
+): Promise<LogResult> {
+  await session.loadMonths(listMonthsInRange(getTrailingRange(entry.date, AVERAGE_DAY_COUNT)));
+  const before = session.getState();
+  await session.dispatch(...mutations);
+  const after = session.getState();
+  const { profile, today } = after;
+  const savedEntry = session.findEntry(entry.id) ?? entry;
+  const householdLedger = savedEntry.householdId === null ? null : getHouseholdLedger(after);
+  return {
+    entry: savedEntry,
+    xpGained: after.activePet.xp - before.activePet.xp,
+    isNewDay: !before.profile.loggedDays.includes(today),
+    facts: evaluateTone({ entry: savedEntry, profile, ownLedger: after, householdLedger, today }),
+  };
+}
+
+/** Saves one entry with its XP, streak and food. */
+export async function logEntry(session: AccountSession, draft: EntryDraft): Promise<LogResult> {
+  session.refreshToday();
+  const entry = buildEntry(session, draft);
+  const reward = await getRewardContext(session, [entry]);
+  return dispatchLog(session, entry, [{ type: 'addEntries', entries: [entry], reward }]);
+}
+
+/**
+ * Saves those of `edits` that differ from `entry`, the version that the user started from.
+ * `edits.isPrivate` is the state of the Shared/Private control.
+ */
+export async function updateEntry(
+  session: AccountSession,
+  entry: Entry,
+  { isPrivate, ...edits }: EntryEdits,
+): Promise<void> {
+  const { profile, categories, today } = session.refreshToday();
+  const changes: EntryChanges = {
+    ...getChangedFields<EntryEdits>(entry, edits),
+    ...getSharingChanges(entry, isPrivate, profile),
+  };
+  if (Object.keys(changes).length === 0) return;
+  if (changes.date !== undefined) assertEntryDate(changes.date, today);
+
+  // The labels are kept only if the entry is shared when the edit reaches the server.
+  const categoryIds = listEntryCategoryIds(mergeChanges(entry, changes));
+  const categoryLabels = selectCategoryLabels(categories, categoryIds);
+  await session.dispatch({
+    type: 'updateEntry',
+    entryId: entry.id,
+    changes: { ...changes, categoryLabels },
+  });
+}
+
+/** Deletes `entry` and its reply. Resolves to the function that restores both. */
+export async function deleteEntry(
+  session: AccountSession,
+  entry: Entry,
+): Promise<() => Promise<void>> {
+  const reply = await session.loadReply(entry);
+  const latestEntry = session.findEntry(entry.id) ?? entry;
+  await session.dispatch({ type: 'deleteEntries', entryIds: [entry.id] });
+  return () => session.dispatch({ type: 'restoreEntry', entry: latestEntry, reply });
+}
+
+/** Returns the mutations that delete every entry in the history for which `isSelected` is true. */
+export async function getDeletionMutations(
+  session: AccountSession,
+  isSelected: (entry: Entry) => boolean,
+): Promise<Mutation[]> {
+  const selectedIds = (await session.loadEntries()).filter(isSelected).map(({ id }) => id);
+  return splitIntoBatches(selectedIds).map((entryIds) => ({ type: 'deleteEntries', entryIds }));
+}
+
+/**
+ * Stores the pet's answer to `entry`, unless the entry has been deleted meanwhile. Home repeats it
+ * only when none of `namedEntries`, the entries that the text can name, is private or deleted.
+ */
+export async function saveReply(
+  session: AccountSession,
+  entry: Entry,
+  { text, tone }: Pick<Reply, 'text' | 'tone'>,
+  namedEntries: readonly Entry[] = [entry],
+): Promise<void> {
+  if (session.findEntry(entry.id) === undefined) return;
+  const { id, createdAt } = entry;
+  await session.dispatch({
+    type: 'saveReply',
+    reply: { id, text, tone, createdAt, months: [getReplyMonth(entry)] },
+    isShownOnHome: namedEntries.every((named) => session.findEntry(named.id)?.isPrivate === false),
+  });
+}

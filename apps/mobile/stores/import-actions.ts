@@ -1,0 +1,64 @@
+import type { EntryDraft } from '@tallypaw/domain/documents/entry';
+import type { ImportBatch } from '@tallypaw/domain/documents/import-batch';
+import { splitIntoBatches } from '@tallypaw/domain/mutations/handler';
+import type { Mutation } from '@tallypaw/domain/mutations/mutation';
+
+import type { AccountSession } from './account-session';
+import { buildEntry, dispatchLog, getDeletionMutations, type LogResult } from './entry-actions';
+import { getRewardContext } from './reward-actions';
+
+export interface ImportResult extends LogResult {
+  batch: ImportBatch;
+}
+
+/**
+ * Saves `drafts` as one batch, which earns the rewards of a single entry. When storage fails midway,
+ * the saved rows remain and can be undone with the batch.
+ */
+export async function importEntries(
+  session: AccountSession,
+  origin: Pick<ImportBatch, 'source' | 'fileName'>,
+  drafts: readonly Omit<EntryDraft, 'mode'>[],
+  onProgress?: (savedCount: number) => void,
+): Promise<ImportResult> {
+  session.refreshToday();
+  const batchId = session.services.createId();
+  const entries = drafts
+    .map((draft) => ({
+      ...buildEntry(session, { ...draft, mode: 'import' }),
+      importBatchId: batchId,
+    }))
+    .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
+  const [firstEntry] = entries;
+  const lastEntry = entries.at(-1);
+  if (firstEntry === undefined || lastEntry === undefined) {
+    throw new RangeError('drafts must hold at least 1 row, received 0');
+  }
+  const batch: ImportBatch = {
+    ...origin,
+    id: batchId,
+    rowCount: entries.length,
+    firstDate: firstEntry.date,
+    lastDate: lastEntry.date,
+    createdAt: firstEntry.createdAt,
+  };
+  const reward = await getRewardContext(session, entries);
+  await session.dispatch({ type: 'createImportBatch', batch });
+
+  const parts = splitIntoBatches(entries);
+  const lastPart = parts.pop() ?? [];
+  let savedCount = 0;
+  for (const part of parts) {
+    await session.dispatch({ type: 'addEntries', entries: part, reward: null });
+    savedCount += part.length;
+    onProgress?.(savedCount);
+  }
+  const lastMutation: Mutation = { type: 'addEntries', entries: lastPart, reward };
+  return { ...(await dispatchLog(session, lastEntry, [lastMutation])), batch };
+}
+
+/** Deletes the batch and all of its entries, also those that were edited since. */
+export async function undoImport(session: AccountSession, batchId: string): Promise<void> {
+  const deletions = await getDeletionMutations(session, (entry) => entry.importBatchId === batchId);
+  await session.dispatch(...deletions, { type: 'deleteImportBatch', batchId });
+}

@@ -1,0 +1,104 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AppServices } from '@/lib/services/app-services';
+import type { AuthUser } from '@/lib/services/auth';
+import { AccountDeletedError } from '@/lib/sync/synchronize';
+
+import { AccountSession } from './account-session';
+import { startSessionTriggers } from './session-triggers';
+
+export type SessionPhase =
+  | { status: 'opening' }
+  | { status: 'signedOut' }
+  | { status: 'downloading'; entryCount: number }
+  | { status: 'failed'; error: unknown }
+  | { status: 'onboarding' }
+  | { status: 'ready'; session: AccountSession };
+
+interface SessionManagerState {
+  user: AuthUser | null;
+  phase: SessionPhase;
+}
+
+/** Opens and closes the account session as the signed-in user changes. */
+export class SessionManager {
+  readonly store = createStore<SessionManagerState>(() => ({
+    user: null,
+    phase: { status: 'opening' },
+  }));
+  /** Identifies the latest attempt to open, so that an earlier one cannot publish its result. */
+  private attemptNumber = 0;
+  private closeSession: (() => void) | null = null;
+
+  constructor(private readonly services: AppServices) {}
+
+  /** Follows the signed-in user until the returned function is called. */
+  start(): () => void {
+    let currentUid: string | null | undefined;
+    const unsubscribe = this.services.auth.subscribe((user) => {
+      this.store.setState({ user });
+      if (currentUid === (user?.uid ?? null)) return;
+      currentUid = user?.uid ?? null;
+      void this.reopen();
+    });
+    return () => {
+      unsubscribe();
+      this.stopSession();
+    };
+  }
+
+  /** Opens the current user's account again, as after onboarding or a failure. */
+  async reopen(): Promise<void> {
+    this.stopSession();
+    const { attemptNumber } = this;
+    const { user } = this.store.getState();
+    const setPhase = (phase: SessionPhase): void => {
+      if (attemptNumber === this.attemptNumber) this.store.setState({ phase });
+    };
+    if (user === null) return setPhase({ status: 'signedOut' });
+
+    setPhase({ status: 'opening' });
+    try {
+      const session = await AccountSession.open(this.services, user.uid, (entryCount) =>
+        setPhase({ status: 'downloading', entryCount }),
+      );
+      if (session === null) return setPhase({ status: 'onboarding' });
+      if (attemptNumber === this.attemptNumber) this.startSession(session);
+    } catch (error) {
+      setPhase({ status: 'failed', error });
+    }
+  }
+
+  /** Removes the account's data from the phone, unsynced changes included, and signs out. */
+  async signOut(): Promise<void> {
+    const { phase } = this.store.getState();
+    this.stopSession();
+    this.store.setState({ phase: { status: 'opening' } });
+    try {
+      if (phase.status === 'ready') await phase.session.clear();
+      await this.services.auth.signOut();
+    } catch (error) {
+      await this.reopen();
+      throw error;
+    }
+  }
+
+  private startSession(session: AccountSession): void {
+    const unsubscribe = session.store.subscribe(({ syncError }) => {
+      if (syncError instanceof AccountDeletedError) void this.signOut();
+    });
+    const stopTriggers = startSessionTriggers(session);
+    this.closeSession = () => {
+      unsubscribe();
+      stopTriggers();
+      session.close();
+    };
+    this.store.setState({ phase: { status: 'ready', session } });
+  }
+
+  private stopSession(): void {
+    this.attemptNumber += 1;
+    this.closeSession?.();
+    this.closeSession = null;
+  }
+}
