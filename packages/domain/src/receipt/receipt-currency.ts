@@ -1,0 +1,30 @@
+import type { CurrencyCode } from '../money/currency';
+import { getRowText, type TextRow } from '../recognition/text-row';
+
+/** Currencies whose own receipts print a bare dollar sign. */
+const DOLLAR_SIGN_CURRENCIES =
+  'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU BRL DOP JMD TTD BSD BBD BZD FJD NAD XCD BND';
+
+const PATTERN_BY_CURRENCY: [CurrencyCode, RegExp][] = [
+  ['EUR', /€|\bEURO?(?![a-z])/g],
+  ['GBP', /£|\bGBP(?![a-z])/g],
+  ['MYR', /\bRM(?=\s?\d+\.\d\d|\))|\bMYR\b/g],
+  ['CHF', /\bCHF(?![a-z])/g],
+  ['INR', /₹|\bINR\b/g],
+  ['JPY', /円|\bJPY\b/g],
+  ['CAD', /\bCAD\b/g],
+  ['AUD', /\bAUD\b/g],
+  ['USD', /\$\s?\d|\bUSD\b/g],
+];
+
+/** Returns the currency that the receipt names most often, or null when it names none. */
+export function findCurrency(rows: TextRow[], defaultCurrency: CurrencyCode): CurrencyCode | null {
+  const text = rows.map(getRowText).join('\n');
+  const [best] = PATTERN_BY_CURRENCY.map(([currency, pattern]) => ({
+    currency,
+    count: text.match(pattern)?.length ?? 0,
+  })).sort((first, second) => second.count - first.count);
+  if (!best || best.count === 0) return null;
+  const isOwnDollar = best.currency === 'USD' && DOLLAR_SIGN_CURRENCIES.includes(defaultCurrency);
+  return isOwnDollar && !text.includes('USD') ? defaultCurrency : best.currency;
+}

@@ -1,0 +1,44 @@
+import { countDaysBetween, type IsoDate } from '../calendar/dates';
+import { DATE_ORDERS, parseDateCell, type DateOrder } from '../statement/date-cell';
+import { findDateTexts } from './date-texts';
+
+const PERIOD_WORDING =
+  /period|closing|cycle|statement\s?(date|ending|from|for)|through|zeitraum|\d\s?(to|bis|au|[-–])\s?\p{L}{3}/iu;
+const DEADLINE_WORDING = /(payment\s?)?due|next\s?(closing|statement)/i;
+const DAYS_IN_YEAR = 366;
+
+function findPeriodEndText(headingTexts: string[]): string | undefined {
+  const headings = headingTexts.map((text) => {
+    const [periodText = ''] = text.split(DEADLINE_WORDING);
+    return { periodText, dateTexts: findDateTexts(periodText) };
+  });
+  const heading =
+    headings.find(({ dateTexts }) => dateTexts.length === 2) ??
+    headings.find(
+      ({ periodText, dateTexts }) => dateTexts.length > 0 && PERIOD_WORDING.test(periodText),
+    );
+  return heading?.dateTexts.at(-1);
+}
+
+/**
+ * Returns the last day of the statement period, or null when the page does not print it. An
+ * ambiguous date is read in the order that puts the page's transactions closest before it.
+ */
+export function findPeriodEnd(
+  headingTexts: string[],
+  transactionDateTexts: string[],
+  dateOrder: DateOrder,
+): IsoDate | null {
+  const endText = findPeriodEndText(headingTexts);
+  if (!endText) return null;
+  const readings = [dateOrder, ...DATE_ORDERS].flatMap((order) => {
+    const periodEnd = parseDateCell(endText, order);
+    if (!periodEnd) return [];
+    const distance = transactionDateTexts.reduce((sum, text) => {
+      const date = parseDateCell(text, order, { periodEnd });
+      return sum + (date ? Math.abs(countDaysBetween(date, periodEnd)) : DAYS_IN_YEAR);
+    }, 0);
+    return { periodEnd, distance };
+  });
+  return readings.sort((first, second) => first.distance - second.distance)[0]?.periodEnd ?? null;
+}
