@@ -12,6 +12,9 @@ export const PET_PALETTES = {
   yellow: { main: '#FFD978', dark: '#F2B84B', light: '#FFFDF7', accent: '#7FC8F8' },
 } satisfies Record<string, PetPalette>;
 
+export type PetPaletteName = keyof typeof PET_PALETTES;
+export const PET_PALETTE_NAMES = Object.keys(PET_PALETTES) as PetPaletteName[];
+
 /** Artwork colours that are the same for every form and in both colour schemes. */
 export const PET_DETAIL_COLORS = {
   ink: '#2B2440',
@@ -33,6 +36,5 @@ export const REVEAL_COLORS = {
   edge: '#2A2270',
   text: '#FFFFFF',
   label: '#FFE08F',
-  buttonText: '#111114',
   secondaryButton: 'rgba(255, 255, 255, 0.18)',
 };

@@ -5,12 +5,14 @@ export interface NotifierStandIn extends Notifier {
   /** The user's answer to the next permission prompt. */
   promptAnswer: NotificationPermission;
   scheduled: (NotificationText & { time: Date })[];
+  /** A tap without a subscriber is delivered to the next one, as when it launches the app. */
   tapNotification(): void;
 }
 
 /** Records the schedule instead of notifying. */
 export function createNotifierStandIn(): NotifierStandIn {
   const listeners = new Set<() => void>();
+  let hasLaunchTap = false;
   const notifier: NotifierStandIn = {
     permission: 'undetermined',
     promptAnswer: 'granted',
@@ -28,9 +30,13 @@ export function createNotifierStandIn(): NotifierStandIn {
     },
     subscribeToTaps(listener) {
       listeners.add(listener);
+      if (hasLaunchTap) notifier.tapNotification();
       return () => listeners.delete(listener);
     },
-    tapNotification: () => listeners.forEach((listener) => listener()),
+    tapNotification() {
+      hasLaunchTap = listeners.size === 0;
+      listeners.forEach((listener) => listener());
+    },
   };
   return notifier;
 }

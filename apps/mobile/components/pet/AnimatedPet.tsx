@@ -21,7 +21,7 @@ import { Tail } from './artwork/Tail';
 import { MOOD_LOOPS, WING_LOOP } from './pet-animations';
 import type { PetAvatarProps } from './PetAvatar';
 
-interface AnimatedPetProps extends PetAvatarProps {
+export interface AnimatedPetProps extends PetAvatarProps {
   /** The pet hops when it mounts with a `hopKey` and whenever the key changes. */
   hopKey?: string | number;
 }

@@ -1,0 +1,32 @@
+import type { Pet } from '@tallypaw/domain/documents/pet';
+import { formatShareCode } from '@tallypaw/domain/pet/share-code';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/hooks/ui/use-toast';
+import { useServices } from '@/hooks/use-services';
+
+interface ShareCodeActions {
+  code: string;
+  copyCode: () => void;
+  shareCode: () => void;
+}
+
+export function useShareCode(pet: Pet): ShareCodeActions {
+  const { t } = useTranslation('pet');
+  const { textSharing } = useServices();
+  const { showToast } = useToast();
+  const code = formatShareCode(pet.shareCode);
+  const reportFailure = (): void => showToast({ message: t('shareCode.failed') });
+
+  return {
+    code,
+    copyCode: () => {
+      textSharing
+        .copy(code)
+        .then(() => showToast({ message: t('shareCode.copied') }), reportFailure);
+    },
+    shareCode: () => {
+      textSharing.share(t('shareCode.message', { name: pet.name, code })).catch(reportFailure);
+    },
+  };
+}
