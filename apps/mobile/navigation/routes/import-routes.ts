@@ -1,1 +1,5 @@
-export const importRoutes = {};
+import { ImportScreen } from '@/screens/import/ImportScreen';
+
+export const importRoutes = {
+  Import: ImportScreen,
+};

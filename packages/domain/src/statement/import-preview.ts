@@ -4,6 +4,7 @@ import { getLatestEntryDate, type Entry, type EntryDraft } from '../documents/en
 import type { CurrencyRate } from '../logging/rate-input';
 import { mapInSlices } from '../scheduling/map-in-slices';
 import type { CategorySuggester } from '../suggestion/category-suggester';
+import { getMerchantKey } from '../suggestion/merchant-key';
 import { getMatchingRange, matchDuplicates, type DuplicateMatch } from './duplicates';
 import type { SkippedRow, StatementReading, StatementTransaction } from './read-transactions';
 
@@ -28,10 +29,14 @@ interface PreviewSources {
   loadEntries(range: DateRange): Promise<readonly Entry[]>;
 }
 
-function getDateRange(transactions: StatementTransaction[]): DateRange | null {
+async function findDuplicates(
+  transactions: StatementTransaction[],
+  loadEntries: PreviewSources['loadEntries'],
+): Promise<(DuplicateMatch | null)[]> {
   const dates = transactions.map(({ date }) => date).sort();
   const [start, end] = [dates[0], dates.at(-1)];
-  return start && end ? { start, end } : null;
+  if (!start || !end) return [];
+  return matchDuplicates(transactions, await loadEntries(getMatchingRange({ start, end })));
 }
 
 function createCategoryResolver(
@@ -69,9 +74,7 @@ export async function buildImportPreview(
     (left, right) => (left.page ?? 0) - (right.page ?? 0) || left.line - right.line,
   );
 
-  const range = getDateRange(transactions);
-  const entries = range ? await sources.loadEntries(getMatchingRange(range)) : [];
-  const duplicates = await matchDuplicates(transactions, entries);
+  const duplicates = await findDuplicates(transactions, sources.loadEntries);
   const resolveCategory = createCategoryResolver(transactions, sources);
   const rows = await mapInSlices(transactions, (transaction, index) => {
     const duplicate = duplicates[index] ?? null;
@@ -85,6 +88,35 @@ export async function buildImportPreview(
     };
   });
   return { rows, skippedRows };
+}
+
+export function updateRows(
+  rows: PreviewRow[],
+  targetRows: PreviewRow[],
+  changes: Partial<Pick<PreviewRow, 'isChecked' | 'categoryId'>>,
+): PreviewRow[] {
+  const targetIndexes = new Set(targetRows.map(({ index }) => index));
+  return rows.map((row) => (targetIndexes.has(row.index) ? { ...row, ...changes } : row));
+}
+
+/** Returns the rows of `row`'s merchant, `row` included. */
+export function listMerchantRows(rows: PreviewRow[], row: PreviewRow): PreviewRow[] {
+  const merchantKey = getMerchantKey(row.description);
+  if (merchantKey === '') return [row];
+  return rows.filter(({ description }) => getMerchantKey(description) === merchantKey);
+}
+
+/** After an import that stopped midway, flags the rows that it saved, so that a retry does not repeat them. */
+export async function uncheckSavedRows(
+  rows: PreviewRow[],
+  loadEntries: PreviewSources['loadEntries'],
+): Promise<PreviewRow[]> {
+  const duplicates = await findDuplicates(rows, loadEntries);
+  return rows.map((row) => {
+    const duplicate = duplicates[row.index];
+    const isSaved = duplicate?.kind === 'exact' && row.duplicate?.kind !== 'exact';
+    return isSaved ? { ...row, duplicate, isChecked: false } : row;
+  });
 }
 
 /** Returns a draft for each checked row. Money coming in becomes a refund, never an expense. */

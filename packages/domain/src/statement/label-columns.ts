@@ -1,6 +1,7 @@
 import { findBestColumn, getRatio, sumRoleWeights, type ColumnProfile } from './column-profile';
 
 const MIN_INDICATOR_SHARE = 0.6;
+const MIN_SCORE = 0.01;
 const MAX_DESCRIPTION_COLUMN_COUNT = 3;
 
 /** Prefers the purchase date to the posting or value date. */
@@ -13,10 +14,16 @@ export function findDateColumn(columns: ColumnProfile[]): ColumnProfile | null {
   });
 }
 
+function isNamedDescription({ roles }: ColumnProfile): boolean {
+  return roles.includes('payee') || roles.includes('description');
+}
+
 function scoreDescriptionColumn(column: ColumnProfile): number {
   const textRatio =
     column.wordRatio - Math.max(column.numberRatio, column.dateRatio, column.currencyRatio);
-  if (textRatio <= 0 || column.roles.includes('status')) return 0;
+  if (column.roles.includes('status')) return 0;
+  // A named column that is empty in the sample can still be filled in other rows.
+  if (textRatio <= 0) return isNamedDescription(column) && column.numberRatio === 0 ? MIN_SCORE : 0;
   const roleScore = sumRoleWeights(column, {
     payee: 2.5,
     description: 2,
@@ -28,17 +35,17 @@ function scoreDescriptionColumn(column: ColumnProfile): number {
   const identifierRatio = getRatio(column.texts, (text) => /^\S*\d{4}\S*$/.test(text));
   const phraseRatio = getRatio(column.texts, (text) => text.includes(' '));
   const contentScore = 3 * textRatio + 2 * column.distinctRatio + phraseRatio / 2;
-  return Math.max(0.01, contentScore + roleScore - 3 * identifierRatio - column.indicatorRatio);
+  return Math.max(
+    MIN_SCORE,
+    contentScore + roleScore - 3 * identifierRatio - column.indicatorRatio,
+  );
 }
 
 /** Returns the text columns, best first. Later ones describe the rows in which the first is empty. */
 export function findDescriptionColumns(columns: ColumnProfile[]): ColumnProfile[] {
-  const hasNamedColumn = columns.some(
-    (column) => sumRoleWeights(column, { payee: 1, description: 1 }) > 0,
-  );
+  const hasNamedColumn = columns.some(isNamedDescription);
   const candidates = columns.filter(
-    (column) =>
-      !hasNamedColumn || sumRoleWeights(column, { payee: 1, description: 1, note: 1 }) > 0,
+    (column) => !hasNamedColumn || isNamedDescription(column) || column.roles.includes('note'),
   );
   return candidates
     .map((column) => ({ column, score: scoreDescriptionColumn(column) }))
