@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
+import { isoDateSchema } from '@tallypaw/domain/calendar/dates';
 import { isKnownCurrency } from '@tallypaw/domain/money/currency';
 import { inferMapping } from '@tallypaw/domain/statement/infer-mapping';
+import { needsPeriodEnd } from '@tallypaw/domain/statement/missing-year';
 import { readTransactions, type SkippedRow } from '@tallypaw/domain/statement/read-transactions';
 import {
   isCompleteMapping,
@@ -15,7 +17,7 @@ import {
 } from '@tallypaw/domain/statement/statement-table';
 
 const USAGE =
-  'usage: parse:statement FILE --currency CODE [--date-order DMY|MDY|YMD] [--decimal-mark .|,]';
+  'usage: parse:statement FILE --currency CODE [--date-order DMY|MDY|YMD] [--decimal-mark .|,] [--period-end YYYY-MM-DD]';
 
 const { dateOrder: dateOrderSchema, decimalMark: decimalMarkSchema } = statementMappingSchema.shape;
 
@@ -39,17 +41,30 @@ async function parseStatement(): Promise<object> {
       currency: { type: 'string' },
       'date-order': { type: 'string' },
       'decimal-mark': { type: 'string' },
+      'period-end': { type: 'string' },
     },
   });
   const [filePath] = positionals;
   const currency = values.currency?.toUpperCase() ?? '';
   const dateOrder = dateOrderSchema.safeParse(values['date-order']?.toUpperCase() ?? null);
   const decimalMark = decimalMarkSchema.safeParse(values['decimal-mark'] ?? null);
-  if (!filePath || !isKnownCurrency(currency) || !dateOrder.success || !decimalMark.success) {
+  const periodEnd = isoDateSchema.nullable().safeParse(values['period-end'] ?? null);
+  if (
+    !filePath ||
+    !periodEnd.success ||
+    !isKnownCurrency(currency) ||
+    !dateOrder.success ||
+    !decimalMark.success
+  ) {
     throw new Error(USAGE);
   }
 
-  const table = await readStatementTable(await readFile(filePath));
+  const table = {
+    ...(await readStatementTable(await readFile(filePath))),
+    periodEnd: periodEnd.data,
+  };
+  if (table.periodEnd === null && needsPeriodEnd(table))
+    throw new Error('the dates have no year; pass --period-end YYYY-MM-DD');
   const inferredMapping = await inferMapping(table, currency);
   // The options answer what the file leaves open, as the mapping step's questions do.
   const mapping = {

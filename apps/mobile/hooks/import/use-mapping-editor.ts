@@ -1,3 +1,4 @@
+import type { IsoDate } from '@tallypaw/domain/calendar/dates';
 import { inferMapping } from '@tallypaw/domain/statement/infer-mapping';
 import {
   readTransactions,
@@ -7,6 +8,7 @@ import {
   isCompleteMapping,
   type StatementMapping,
 } from '@tallypaw/domain/statement/statement-mapping';
+import type { StatementTable } from '@tallypaw/domain/statement/statement-table';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
@@ -15,6 +17,8 @@ import type { OpenStatement } from './import-step';
 export type ChangeMapping = (changes: Partial<StatementMapping>) => void;
 
 export interface MappingEditor {
+  table: StatementTable;
+  changePeriodEnd: (periodEnd: IsoDate) => void;
   mapping: StatementMapping;
   changeMapping: ChangeMapping;
   /** The rows as `mapping` reads them. Undefined until every question is answered. */
@@ -24,14 +28,11 @@ export interface MappingEditor {
   readingError: Error | null;
 }
 
-export function useMappingEditor({
-  id,
-  table,
-  mapping: initialMapping,
-}: OpenStatement): MappingEditor {
-  const [mapping, setMapping] = useState(initialMapping);
+export function useMappingEditor(statement: OpenStatement): MappingEditor {
+  const [table, setTable] = useState(statement.table);
+  const [mapping, setMapping] = useState(statement.mapping);
   const readingQuery = useQuery({
-    queryKey: ['statementReading', id, mapping],
+    queryKey: ['statementReading', statement.id, table.periodEnd, mapping],
     queryFn: isCompleteMapping(mapping) ? () => readTransactions(table, mapping) : skipToken,
     placeholderData: keepPreviousData,
     structuralSharing: false,
@@ -56,6 +57,8 @@ export function useMappingEditor({
   }
 
   return {
+    table,
+    changePeriodEnd: (periodEnd) => setTable({ ...table, periodEnd }),
     mapping,
     changeMapping: (changes) => void applyChanges(changes),
     reading: isCompleteMapping(mapping) ? readingQuery.data : undefined,

@@ -56,7 +56,7 @@ export function useMappingViewModel(
   const [editedRateInputs, setEditedRateInputs] = useState(statement.rateInputs);
   const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
 
-  const { mapping, reading, readingError } = editor;
+  const { table, mapping, reading, readingError } = editor;
   const rateInputs = listCurrencies(reading).map(
     (currency) =>
       editedRateInputs.find((input) => input.currency === currency) ??
@@ -67,14 +67,14 @@ export function useMappingViewModel(
   );
 
   async function mapStatement(finalReading: StatementReading): Promise<MappedStatement> {
-    if (statement.origin.source === 'csv') await saveMapping(statement.table, mapping);
+    if (statement.origin.source === 'csv') await saveMapping(table, mapping);
     const preview = await buildImportPreview(finalReading, {
       today,
       categories,
       suggestCategory,
       loadEntries: (range) => session.loadEntries(range),
     });
-    return { statement: { ...statement, mapping, rateInputs }, preview, rates };
+    return { statement: { ...statement, table, mapping, rateInputs }, preview, rates };
   }
   const submission = useMutation({ mutationFn: mapStatement });
 

@@ -1,11 +1,12 @@
 import { MAX_FILE_NAME_LENGTH } from '@tallypaw/domain/documents/import-batch';
 import { inferMapping } from '@tallypaw/domain/statement/infer-mapping';
+import { needsPeriodEnd } from '@tallypaw/domain/statement/missing-year';
 import { assertStatementSize } from '@tallypaw/domain/statement/statement-error';
 import { readStatementTable } from '@tallypaw/domain/statement/statement-table';
 import { maskCardNumbers } from '@tallypaw/domain/text/mask-card-numbers';
 import { useMutation } from '@tanstack/react-query';
 
-import { useIsOnline, useProfile } from '@/hooks/account/use-account';
+import { useIsOnline, useProfile, useToday } from '@/hooks/account/use-account';
 import { useServices } from '@/hooks/use-services';
 import type { PickedDocument } from '@/lib/services/document-picker';
 
@@ -32,12 +33,14 @@ async function readAndDiscard(document: PickedDocument): Promise<Uint8Array> {
 export function useSourceViewModel(onOpen: (statement: OpenStatement) => void): SourceViewModel {
   const { documentPicker, createId } = useServices();
   const { defaultCurrency } = useProfile();
+  const today = useToday();
   const isOnline = useIsOnline();
   const { loadMapping } = useRememberedLayouts();
   const { formatFileError } = useImportLabels();
 
   async function openDocument(document: PickedDocument): Promise<OpenStatement> {
-    const table = await readStatementTable(await readAndDiscard(document));
+    const fileTable = await readStatementTable(await readAndDiscard(document));
+    const table = needsPeriodEnd(fileTable) ? { ...fileTable, periodEnd: today } : fileTable;
     const rememberedMapping = await loadMapping(table);
     return {
       id: createId(),

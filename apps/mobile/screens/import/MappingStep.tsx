@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { isYearMissing } from '@tallypaw/domain/statement/missing-year';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,8 @@ import { DateOrderQuestion, DecimalMarkQuestion } from '@/components/import/Mapp
 import { MappingSample } from '@/components/import/MappingSample';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
 import type { MappedStatement, OpenStatement } from '@/hooks/import/import-step';
@@ -27,8 +30,8 @@ export function MappingStep({ statement, onMapped, onBack }: MappingStepProps): 
   const viewModel = useMappingViewModel(statement, onMapped);
   usePreventRemove(true, onBack);
 
-  const { mapping, changeMapping, reading, errorMessage } = viewModel;
-  const fieldProps = { table: statement.table, mapping, onChange: changeMapping };
+  const { table, mapping, changeMapping, reading, errorMessage } = viewModel;
+  const fieldProps = { table, mapping, onChange: changeMapping };
   const isCsv = statement.origin.source === 'csv';
   // An answered question stays in place, so the layout does not move under the user's finger.
   const isAsked = (format: 'dateOrder' | 'decimalMark'): boolean =>
@@ -61,6 +64,15 @@ export function MappingStep({ statement, onMapped, onBack }: MappingStepProps): 
           reading={reading}
           onSwapSign={mapping.creditColumn === null ? swapSign : undefined}
         />
+      )}
+      {table.periodEnd !== null && isYearMissing(table, mapping.dateColumn) && (
+        <ListSection footer={t('mapping.periodEndFooter')}>
+          <DateField
+            label={t('mapping.periodEnd')}
+            value={table.periodEnd}
+            onChange={viewModel.changePeriodEnd}
+          />
+        </ListSection>
       )}
       <CurrencyFields
         currency={mapping.currency}

@@ -2,7 +2,7 @@ import { isKnownCurrency } from '../money/currency';
 import { mapInSlices } from '../scheduling/map-in-slices';
 import { isZeroAmount, parseAmountCell, type AmountCell } from './amount-cell';
 import type { StatementRow } from './csv-rows';
-import { isDateCell, parseDateCell } from './date-cell';
+import { DATE_ORDERS, isDateCell, parseDateCell } from './date-cell';
 import { createIndicatorReader } from './direction-terms';
 import { getHeaderRoles, type HeaderRole } from './header-terms';
 import { getColumnTexts, type StatementTable } from './statement-table';
@@ -14,6 +14,8 @@ export interface ColumnProfile {
   texts: string[];
   /** Parallel to `texts`; null where the cell is not a non-zero amount. */
   amounts: (AmountCell | null)[];
+  /** Parallel to `texts`: the amounts in hundredths, for comparison only; otherwise NaN. */
+  values: number[];
   filledRatio: number;
   distinctRatio: number;
   dateRatio: number;
@@ -25,7 +27,7 @@ export interface ColumnProfile {
 }
 
 const SAMPLE_ROW_COUNT = 120;
-const PLACEHOLDER = /^([-–—.]*|n\/?a|null|none|nan)$/i;
+const PLACEHOLDER = /^([-–—./]*|n\/?a|null|none|nan)$/i;
 
 /** Whether `text` is empty or a placeholder for an empty cell, such as "-" or "N/A". */
 export function isBlankCell(text: string): boolean {
@@ -42,19 +44,29 @@ export function sampleRows(rows: StatementRow[]): StatementRow[] {
   return rows.filter((_, index) => index % step === 0);
 }
 
+/** Returns hundredths, taking a final separator before one or two digits as the decimal mark. */
+function toComparableNumber(amount: AmountCell | null): number {
+  if (!amount) return NaN;
+  const [, integerText = '', fractionText = ''] =
+    /^(.*?)(?:[.,](\d{1,2}))?$/.exec(amount.numberText) ?? [];
+  const magnitude = Number(integerText.replace(/\D/g, '') + fractionText.padEnd(2, '0'));
+  return amount.isNegative ? -magnitude : magnitude;
+}
+
 function profileColumn(table: StatementTable, rows: StatementRow[], index: number): ColumnProfile {
   const roles = getHeaderRoles(table.header?.cells[index] ?? '');
   const texts = getColumnTexts(rows, index);
   const numbers = texts.map(parseAmountCell);
-  // Under a date heading, bare digits such as 260105 or 46027 count as dates too.
+  // Only under a date heading do 260105, 46027 and 21.03 count as dates.
   const isDate = (text: string): boolean =>
-    isDateCell(text, table) ||
-    (roles.includes('date') && (parseDateCell(text, 'YMD') ?? parseDateCell(text, 'DMY')) !== null);
+    isDateCell(text) ||
+    (roles.includes('date') && DATE_ORDERS.some((order) => parseDateCell(text, order, table)));
   return {
     index,
     roles,
     texts,
     amounts: numbers.map((amount) => (amount && !isZeroAmount(amount) ? amount : null)),
+    values: numbers.map(toComparableNumber),
     filledRatio: getRatio(texts, (text) => !isBlankCell(text)),
     distinctRatio: new Set(texts).size / Math.max(1, texts.length),
     dateRatio: getRatio(texts, isDate),

@@ -1,6 +1,8 @@
 import Papa from 'papaparse';
 
 import { MAX_IMPORT_ROW_COUNT } from '../documents/import-batch';
+import { mapInSlices } from '../scheduling/map-in-slices';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { parseAmountCell } from './amount-cell';
 import { isDateCell } from './date-cell';
 import { StatementError } from './statement-error';
@@ -18,9 +20,20 @@ const DETECTION_CHARACTER_COUNT = 8192;
 const MAX_COLUMN_COUNT = 128;
 /** Leaves room for title, header and footer rows; the exact limit is checked on the table's body. */
 const MAX_PARSED_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 200;
+/** Allows for blank rows and multi-line cells, and bounds the parser's work. */
+const MAX_LINE_COUNT = MAX_IMPORT_ROW_COUNT * 20;
 
 function cleanCell(cell: string): string {
-  return cell.trim().replace(/^=?"([^"]*)"$/, '$1');
+  const text = cell.trim();
+  return text.endsWith('"') ? text.replace(/^=?"([^"]*)"$/, '$1') : text;
+}
+
+function cleanRow({ line, cells }: StatementRow): StatementRow {
+  return { line, cells: cells.slice(0, MAX_COLUMN_COUNT).map(cleanCell) };
+}
+
+function hasContent({ cells }: StatementRow): boolean {
+  return cells.some((cell) => cell.trim() !== '');
 }
 
 /** Parses one physical line by itself; if its quotes are unbalanced they are treated as text. */
@@ -29,34 +42,34 @@ function parseSingleLine(lineText: string, delimiter: string): string[] {
   return errors.length === 0 ? (data[0] ?? []) : lineText.split(delimiter);
 }
 
-/** Calls `onRow` for each non-blank row. A stray quote affects only its own line. */
-function forEachRow(text: string, delimiter: string, onRow: (row: StatementRow) => void): void {
+/** Returns the non-blank rows. A stray quote affects only its own line. */
+function splitRows(text: string, delimiter: string): StatementRow[] {
+  const rows: StatementRow[] = [];
   let line = 1;
   let offset = 0;
-  const emitRow = (rawCells: string[], rowLine: number): void => {
-    const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
-    if (cells.some(Boolean)) onRow({ line: rowLine, cells });
+  const addRow = (row: StatementRow): void => {
+    if (hasContent(row)) rows.push(row);
+    if (rows.length > MAX_PARSED_ROW_COUNT) throw new StatementError('tooManyRows');
   };
 
   // Papaparse recognises an opening quote only directly after the delimiter.
-  const csvText = text.replace(
-    new RegExp(`([${delimiter}]) {1,8}"(?![${delimiter}"\n]|$)`, 'g'),
-    '$1"',
-  );
+  const paddedQuote = new RegExp(`[${delimiter}] {1,8}"(?![${delimiter}"\n]|$)`, 'g');
+  const csvText = text.replace(paddedQuote, `${delimiter}"`);
   Papa.parse<string[]>(csvText, {
     delimiter,
     newline: '\n',
     step: ({ data, errors, meta }) => {
       const lineTexts = csvText.slice(offset, meta.cursor).split('\n');
-      if (errors.length === 0) emitRow(data, line);
+      if (errors.length === 0) addRow({ line, cells: data });
       else
         lineTexts.forEach((lineText, index) =>
-          emitRow(parseSingleLine(lineText, delimiter), line + index),
+          addRow({ line: line + index, cells: parseSingleLine(lineText, delimiter) }),
         );
       line += lineTexts.length - 1;
       offset = meta.cursor;
     },
   });
+  return rows;
 }
 
 /** Whether `cells` hold a date and, in another cell, an amount. */
@@ -69,25 +82,38 @@ export function hasDateAndAmount(cells: string[]): boolean {
 
 /** Transaction rows decide; the cell count only breaks ties. Papaparse's own guess fails on title rows. */
 function scoreDelimiter(sampleText: string, delimiter: string): number {
-  let score = 0;
-  forEachRow(sampleText, delimiter, ({ cells }) => {
-    score += (hasDateAndAmount(cells) ? MAX_COLUMN_COUNT : 0) + cells.length;
-  });
-  return score;
+  return splitRows(sampleText, delimiter)
+    .map(cleanRow)
+    .reduce(
+      (sum, { cells }) => sum + (hasDateAndAmount(cells) ? MAX_COLUMN_COUNT : 0) + cells.length,
+      0,
+    );
 }
 
-export function detectDelimiter(text: string): string {
+export async function detectDelimiter(text: string): Promise<string> {
   const sampleText = text.trimStart().slice(0, DETECTION_CHARACTER_COUNT);
   const candidates = DELIMITERS.filter((delimiter) => sampleText.includes(delimiter));
-  const scores = candidates.map((delimiter) => scoreDelimiter(sampleText, delimiter));
+  const scores = await mapInSlices(candidates, (delimiter) =>
+    scoreDelimiter(sampleText, delimiter),
+  );
   return candidates[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
+/** A spreadsheet can append a million rows that hold nothing but delimiters. */
+function removeTrailingBlankRows(text: string, delimiter: string): string {
+  let lastIndex = text.length - 1;
+  while (text[lastIndex] === delimiter || text[lastIndex] === '\n') lastIndex -= 1;
+  const lineEnd = text.indexOf('\n', lastIndex);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd);
+}
+
 /** Returns the non-blank rows with trimmed cells. Throws as soon as the row limit is clearly exceeded. */
-export function parseCsvRows(text: string, delimiter: string): StatementRow[] {
-  const rows: StatementRow[] = [];
-  forEachRow(text, delimiter, (row) => {
-    if (rows.push(row) > MAX_PARSED_ROW_COUNT) throw new StatementError('tooManyRows');
-  });
-  return rows;
+export async function parseCsvRows(text: string, delimiter: string): Promise<StatementRow[]> {
+  const contentText = removeTrailingBlankRows(text, delimiter);
+  if (contentText.split('\n', MAX_LINE_COUNT).length === MAX_LINE_COUNT)
+    throw new StatementError('tooManyRows');
+  await yieldToEventLoop();
+  const rows = splitRows(contentText, delimiter);
+  await yieldToEventLoop();
+  return mapInSlices(rows, cleanRow);
 }

@@ -3,15 +3,15 @@ import { foldText } from './fold-text';
 export type Direction = 'debit' | 'credit';
 
 const DEBIT_MARKER =
-  /^(-|d|dr|db|dbit|deb|debit|debet|debito|debe|s|soll|af|o|out|outflow|expense|withdrawal|purchase|sale|charge|fee|cargo|gasto|despesa|saida|depense|ausgabe|belastung|addebito|uscita|obciazenie|支出|出金|支払|출금|расход|списание)s?$/;
+  /^(-|d|dr|db|dbit|deb|debit|debet|debito|debe|s|soll|af|o|out|outflow|expense|withdrawal|purchase|sale|charge|fee|cargo|gasto|despesa|saida|depense|ausgabe|belastung|addebito|uscita|obciazenie|支出|借|借 dr|出金|支払|출금|расход|списание)s?$/;
 const CREDIT_MARKER =
-  /^(\+|c|cr|k|crdt|cred|credit|kredit|credito|haber|h|haben|bij|i|in|inflow|income|deposit|refund|return|reversal|abono|ingreso|receita|entrada|revenu|einnahme|gutschrift|accredito|entrata|uznanie|收入|収入|入金|입금|доход|пополнение)s?$/;
+  /^(\+|c|cr|k|crdt|cred|credit|kredit|credito|haber|h|haben|bij|i|in|inflow|income|deposit|refund|return|reversal|abono|ingreso|receita|entrada|revenu|einnahme|gutschrift|accredito|entrata|uznanie|收入|贷|贷 cr|収入|入金|입금|доход|пополнение)s?$/;
 
 /** Wording that implies money coming in, wherever it appears in a row. */
 const CREDIT_WORDING =
-  /thank you|payment received|pagamento recebido|paiement recu|\b(refund|return|reversal|cashback|salary|payroll|deposit|top-?up|income|interest (paid|earned)|gutschrift|gehalt|lohn|salaire|remboursement|nomina|salario|estorno|stipendio|salaris)\b|給与|返金/;
+  /thank you|payment received|pagamento recebido|paiement recu|\b(refund|return|reversal|cashback|salary|payroll|deposit|top-?up|income|interest (paid|earned)|gutschrift|gehalt|lohn|salaire|remboursement|nomina|salario|estorno|stipendio|salaris)\b|給与|返金|退款|退货|还款/;
 const DEBIT_WORDING =
-  /\b(purchase|sale|pos|atm|withdrawal|debit|fee|card.payment|lastschrift|kartenzahlung|achat|prelevement|compra|betaalautomaat)\b/;
+  /\b(purchase|sale|pos|atm|withdrawal|debit|fee|card.payment|lastschrift|kartenzahlung|achat|prelevement|compra|betaalautomaat)\b|消费/;
 
 /** Reads a whole-cell debit or credit marker such as "DR", "Haben" or "Refund". */
 export function parseDirectionMarker(text: string): Direction | null {

@@ -13,14 +13,15 @@ const PATTERN_BY_ROLE = {
   amount:
     /amount|\bamt\b|betrag|umsatz|montant|importe?\b|importo|monto|valor|bedrag|bel(o|ø|oe)p|bel(o|ø)b|belopp|kwota|castka|ciastka|osszeg|\bsumm?a\b|maara|tutar|jumlah|objem|iznos|^(value|sum|total|gross|net|cost|price|brutto)\b|сумма|сума|ποσο|סכום|金額|金额|入出金|금액/,
   debit:
-    /debit|debet|\bdebe\b|\bdr\b|withdraw|(paid|money|funds|amount) out|^out\b|outflow|outgoing|^spent|^charges?\b|^expenses?\b|\bsoll\b|belastung|lastschrift|ausgang|ausgabe|cargos?\b|retiro|saida|addebit|uscit|\bdare\b|^af\b|uttag|\but\b|haevet|obciazen|terheles|\bborc|расход|списан|חובה|(^|[^入])出金|引出|引き出|支払金額|支払い金額|支出|출금/,
+    /debit|debet|\bdebe\b|\bdr\b|withdraw|(paid|money|funds|amount) out|^out\b|outflow|outgoing|^spent|^charges?\b|^expenses?\b|\bsoll\b|belastung|lastschrift|ausgang|ausgabe|cargos?\b|retiro|saida|addebit|uscit|\bdare\b|^af\b|uttag|\but\b|haevet|obciazen|terheles|\bborc|ра[сз]ход|списан|חובה|(^|[^入])出金|引出|引き出|支払金額|支払い金額|支出|출금/,
   credit:
     /credit|kredit|\bhaber\b|\bcr\b|deposit|lodg|(paid|money|funds|amount) in\b|^in\b|inflow|incoming|^received|^payments?$|^income|\bhaben\b|gutschrift|eingang|einnahme|abonos?\b|ingreso|entrad|entrat|\bavere\b|^bij\b|insatt|\binn\b|innskudd|uznan|jovairas|alacak|приход|поступ|зачисл|זכות|入金|預入|預け入|預り|預かり|収入|收入|存入|입금/,
   balance:
     /balance|\bbal\b|saldo|solde|kontostand|egyenleg|zustatek|zostatok|bakiye|running|disponib|остаток|баланс|יתרה|残高|差引|余额|餘額|잔액/,
   foreign:
     /foreign|original|\borig\b|local|ursprung|fremd|auslands|etranger|origine|extranjer|utland|instructed|現地|外貨/,
-  billed: /billing|billed|buchungs(betrag|wahrung)|account currency|settle|платежа/,
+  billed:
+    /billing|billed|buchungs(betrag|wahrung)|account currency|settle|платежа|(入账|记账).*金额|实付/,
   otherNumber:
     /\b(id|no|nr|num|ref|code|mcc|fees?|rate|tax|vat|points|zip|year|check|cheque|chq|serial|card|account|konto|blz|iban|quantity|qty|time)\b|number|nummer|numero|referen|kurs|gebuhr|commission|cashback|番号|回数|手数料/,
   payee:

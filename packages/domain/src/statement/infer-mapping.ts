@@ -100,7 +100,9 @@ export async function inferMapping(
   chosenColumns?: ColumnMapping,
 ): Promise<StatementMapping> {
   const columns = await profileColumns(table);
+  await yieldToEventLoop();
   const mapping = chosenColumns ?? inferColumns(table, columns);
+  await yieldToEventLoop();
   const expenseSign = inferExpenseSign(table, columns, mapping);
   await yieldToEventLoop();
 

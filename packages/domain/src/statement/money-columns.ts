@@ -1,4 +1,3 @@
-import type { AmountCell } from './amount-cell';
 import { findBestColumn, getRatio, sumRoleWeights, type ColumnProfile } from './column-profile';
 
 export interface MoneyColumns {
@@ -24,23 +23,14 @@ function isNumberColumn(column: ColumnProfile): boolean {
   return !isDateColumn && column.numberRatio >= column.filledRatio * MIN_NUMBER_SHARE;
 }
 
-/** Returns hundredths, taking a final separator before one or two digits as the decimal mark. */
-function toComparableNumber(amount: AmountCell | null | undefined): number {
-  if (!amount) return NaN;
-  const [, integerText = '', fractionText = ''] =
-    /^(.*?)(?:[.,](\d{1,2}))?$/.exec(amount.numberText) ?? [];
-  const magnitude = Number(integerText.replace(/\D/g, '') + fractionText.padEnd(2, '0'));
-  return amount.isNegative ? -magnitude : magnitude;
-}
-
 /** Whether `column` changes from row to row by the amount in another column, in either row order. */
 function isRunningBalance(column: ColumnProfile, columns: ColumnProfile[]): boolean {
-  const balances = column.amounts.map(toComparableNumber);
+  const balances = column.values;
   const otherColumns = columns.filter((other) => other !== column);
   const isExplained = balances.slice(1).map((balance, row) => {
     const change = Math.abs(balance - (balances[row] ?? NaN));
-    const nearbyAmounts = otherColumns.flatMap(({ amounts }) => amounts.slice(row, row + 2));
-    return nearbyAmounts.some((amount) => Math.abs(toComparableNumber(amount)) === change);
+    const isChange = (value = NaN): boolean => Math.abs(value) === change;
+    return otherColumns.some(({ values }) => isChange(values[row]) || isChange(values[row + 1]));
   });
   return getRatio(isExplained, Boolean) > 0.6;
 }

@@ -13,7 +13,7 @@ export interface StatementTable {
   columnCount: number;
   /** Null for a photographed statement. */
   delimiter: string | null;
-  /** Supplies the year of dates that have none. Null for a CSV file. */
+  /** The latest possible date, which supplies the year of dates that have none. */
   periodEnd: IsoDate | null;
 }
 
@@ -67,9 +67,9 @@ async function listBodyRows(rows: StatementRow[], header: StatementRow): Promise
 /** Reads a CSV file's bytes into its header and body. Throws StatementError when the file is refused. */
 export async function readStatementTable(bytes: Uint8Array): Promise<StatementTable> {
   const text = await decodeStatementText(bytes);
-  const delimiter = detectDelimiter(text);
   await yieldToEventLoop();
-  const allRows = parseCsvRows(text, delimiter);
+  const delimiter = await detectDelimiter(text);
+  const allRows = await parseCsvRows(text, delimiter);
   await yieldToEventLoop();
 
   const header = findHeader(allRows);

@@ -2,6 +2,7 @@ import { TextDecoder } from '@kayahr/text-encoding';
 import chardet from 'chardet';
 
 import { mapInSlices } from '../scheduling/map-in-slices';
+import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { assertStatementSize, StatementError, type StatementErrorCode } from './statement-error';
 
 /** chardet makes dozens of passes over its input, so a whole file would block the thread. */
@@ -50,6 +51,7 @@ export async function decodeStatementText(bytes: Uint8Array): Promise<string> {
   if (encoding === null || /^(UTF-32|ISO-2022-(KR|CN))/.test(encoding)) {
     throw new StatementError('notText');
   }
+  await yieldToEventLoop();
   const decoder = new TextDecoder(encoding);
   const parts = await mapInSlices(splitIntoChunks(bytes), (chunk) =>
     decoder.decode(chunk, { stream: true }),
