@@ -1,10 +1,12 @@
 import type { AiService } from '@tallypaw/functions/ai/ai-service';
 
-/** Answers without a model: the wording is the template draft, and no phrase is interpreted. */
+import { transcribeWithSoundSwallower } from './speech/transcribe';
+
+/** Answers without a hosted model: wording stays the draft, and speech is recognised locally. */
 export function createAiStandIn(): AiService {
   return {
     complete: async () => null,
     reword: async ({ drafts }) => drafts,
-    transcribe: async () => null,
+    transcribe: ({ audio }) => transcribeWithSoundSwallower(audio),
   };
 }

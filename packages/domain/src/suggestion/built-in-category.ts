@@ -2,8 +2,9 @@ import { CATEGORY_KEYS, type CategoryKey } from '../documents/category';
 import { findBestTerm, TermPriority, TermTable } from './term-table';
 import BRANDS from './vocabulary/brands.json';
 import { FOOD_AND_DRINK } from './vocabulary/food';
+import { HINTS } from './vocabulary/hints';
 import { GENERAL_RETAILERS, MERCHANTS } from './vocabulary/merchants';
-import { HINTS, PRODUCTS } from './vocabulary/products';
+import { PRODUCTS } from './vocabulary/products';
 import type { Vocabulary } from './vocabulary/vocabulary';
 import { pluralizeTerm, splitWords } from './words';
 
@@ -52,4 +53,14 @@ export function getBuiltInTable(): TermTable<CategoryKey> {
 /** Suggests a default category from keywords and brands alone, where no user data is at hand. */
 export function findBuiltInCategory(text: string): CategoryKey | null {
   return findBestTerm(splitWords(text), [getBuiltInTable()])?.categoryId ?? null;
+}
+
+/** Returns whether the lower-case `word` names something that is bought rather than a merchant. */
+export function isPurchasableWord(word: string): boolean {
+  const priority = getBuiltInTable().match([word], 0)?.term.priority;
+  return (
+    priority !== undefined &&
+    priority !== TermPriority.merchant &&
+    priority !== TermPriority.generalRetailer
+  );
 }

@@ -89,6 +89,10 @@ describe('history', () => {
     expect(createSuggester(['Shell', 'groceries'])('SHELL 5744')).toBe('groceries');
   });
 
+  it('prefers the history to the default key', () => {
+    expect(createSuggester(['Water', 'groceries'])('water', 'utilities')).toBe('groceries');
+  });
+
   it('prefers the newest correction', () => {
     expect(createSuggester(['Kiosk', 'fun'], ['Kiosk', 'dining'])('kiosk')).toBe('fun');
   });

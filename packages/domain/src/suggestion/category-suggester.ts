@@ -1,15 +1,11 @@
-import type { Category } from '../documents/category';
+import type { Category, CategoryKey } from '../documents/category';
 import { getBuiltInTable } from './built-in-category';
+import type { CategorizedText } from './history';
+import { getMerchantTerm, isSignificantWord } from './merchant-key';
 import { findBestTerm, TermPriority, TermTable } from './term-table';
 import { pluralizeTerm, splitWords } from './words';
 
 type CategoryOption = Pick<Category, 'id' | 'name' | 'isArchived'>;
-
-/** A note, description or item label, and the category that the user left it in. */
-export interface CategorizedText {
-  text: string;
-  categoryId: string;
-}
 
 interface SuggesterSources {
   categories: readonly CategoryOption[];
@@ -17,32 +13,11 @@ interface SuggesterSources {
   history?: readonly CategorizedText[];
 }
 
-/** Returns the id of an unarchived category for a merchant, note or item label, or null. */
-export type CategorySuggester = (text: string) => string | null;
-
-/** Prepositions, and the words that banks and payment processors put around a merchant's name. */
-const FILLER_WORDS = new Set(
-  `a an at for from in my of on to with ach card checkcard com contactless dd debit direct inc llc
-   ltd payment paypal pos pp purchase recurring sp sq sumup tst visa www zettle`.split(/\s+/),
-);
-
-const MERCHANT_WORD_COUNT = 2;
-
-function isSignificantWord(word: string): boolean {
-  return !FILLER_WORDS.has(word) && !/\d/.test(word);
-}
-
-/** Returns the leading name in `words`, without the branch number and town that banks append. */
-function getMerchantTerm(words: readonly string[]): string {
-  const termWords: string[] = [];
-  let significantCount = 0;
-  for (const word of words.slice(words.findIndex(isSignificantWord))) {
-    if (significantCount === MERCHANT_WORD_COUNT || /\d/.test(word)) break;
-    termWords.push(word);
-    if (isSignificantWord(word)) significantCount += 1;
-  }
-  return termWords.join(' ');
-}
+/**
+ * Returns the id of an unarchived category for a merchant, note or item label, or null. `defaultKey`
+ * replaces the keyword lookup when a function has already chosen from more context than `text`.
+ */
+export type CategorySuggester = (text: string, defaultKey?: CategoryKey | null) => string | null;
 
 function buildNameTable(categories: readonly CategoryOption[]): TermTable {
   const table = new TermTable();
@@ -68,10 +43,14 @@ function buildSuggester({ categories, history = [] }: SuggesterSources): Categor
   const seenMerchants = new Set<string>();
   const corrections = new TermTable();
 
-  function findCategory(words: readonly string[], tables: TermTable[]): string | null {
+  function findCategory(
+    words: readonly string[],
+    tables: TermTable[],
+    defaultKey?: CategoryKey | null,
+  ): string | null {
     const term = findBestTerm(words, tables);
     if (term?.priority === TermPriority.correction) return term.categoryId;
-    return (findBestTerm(words, [nameTable]) ?? term)?.categoryId ?? null;
+    return findBestTerm(words, [nameTable])?.categoryId ?? defaultKey ?? term?.categoryId ?? null;
   }
 
   for (const { text, categoryId } of history) {
@@ -90,11 +69,11 @@ function buildSuggester({ categories, history = [] }: SuggesterSources): Categor
     }
   }
 
-  return (text) => {
+  return (text, defaultKey) => {
     const words = splitWords(text);
     const categoryId =
       categoryIdByText.get(words.filter(isSignificantWord).join(' ')) ??
-      findCategory(words, [corrections, builtInTable]);
+      findCategory(words, [corrections, builtInTable], defaultKey);
     return categoryId !== null && activeIds.has(categoryId) ? categoryId : null;
   };
 }
@@ -105,8 +84,8 @@ function buildSuggester({ categories, history = [] }: SuggesterSources): Categor
  */
 export function createCategorySuggester(sources: SuggesterSources): CategorySuggester {
   let suggestCategory: CategorySuggester | undefined;
-  return (text) => {
+  return (text, defaultKey) => {
     suggestCategory ??= buildSuggester(sources);
-    return suggestCategory(text);
+    return suggestCategory(text, defaultKey);
   };
 }

@@ -14,6 +14,7 @@ export const TermPriority = {
 } as const;
 
 const FOOD_CATEGORY_IDS = new Set(['groceries', 'dining']);
+const TIME_PREPOSITIONS = new Set(['after', 'before', 'during']);
 const PREPOSITIONS = new Set('after at before during for from in near on while'.split(' '));
 
 interface Term<CategoryId extends string = string> {
@@ -81,7 +82,9 @@ export function findBestTerm<CategoryId extends string>(
   let index = 0;
   while (index < words.length) {
     const match = matchLongest(words, index, tables);
-    if (match && (!best || outranksMatch(words, match, best))) best = match;
+    // "After the gym" tells when, not what.
+    const isTimeReference = TIME_PREPOSITIONS.has(words[index - 1] ?? '');
+    if (match && !isTimeReference && (!best || outranksMatch(words, match, best))) best = match;
     index = match ? match.endIndex : index + 1;
   }
   return best?.term ?? null;
@@ -102,5 +105,6 @@ function outranksMatch(
   if (term.priority !== earlier.term.priority) return term.priority > earlier.term.priority;
   const isNoun =
     term.priority === TermPriority.product || term.priority === TermPriority.foodOrDrink;
-  return isNoun && startIndex === earlier.endIndex;
+  // A plural is an item of a list, not a modifier: "eye drops and tissues".
+  return isNoun && startIndex === earlier.endIndex && !/[^su]s$/.test(words[startIndex - 1] ?? '');
 }

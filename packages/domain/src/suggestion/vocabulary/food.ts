@@ -17,11 +17,17 @@ export const FOOD_AND_DRINK: Vocabulary = {
     sunflower-oil vinegar ketchup mustard mayo mayonnaise sauce salsa pesto hummus pickle broth
     meat beef ground-beef mince pork lamb chicken chkn chicken-breast turkey ham bacon sausage
     salami fish salmon tuna cod shrimp prawn seafood tofu nut almond peanut cashew walnut snack
-    crisps chips cracker biscuit cookie pretzel chocolate chocolate-bar choc candy
-    candy-bar sweets gum water juice oj soda cola coke pepsi sprite energy-drink red-bull wine
-    bottle-of-wine six-pack whiskey whisky vodka gin rum liquor booze alcohol
-    milch brot broetchen brotchen kaese kase eier wurst obst gemuese gemuse joghurt sahne quark
-    kartoffeln tomaten bananen apfel zwiebeln nudeln mehl zucker wasser saft schinken`,
+    crisps chips cracker biscuit cookie pretzel chocolate chocolate-bar choc candy candy-bar
+    sweets gum water juice oj soda cola coke pepsi sprite energy-drink red-bull wine
+    bottle-of-wine six-pack whiskey whisky vodka gin rum liquor booze alcohol milch brot broetchen
+    brotchen kaese kase eier wurst obst gemuese gemuse joghurt sahne quark kartoffeln tomaten
+    bananen apfel zwiebeln nudeln mehl zucker wasser saft schinken artichoke arugula rocket
+    parsnip turnip yam sweetcorn sprout scallion shallot papaya pomegranate tangerine cantaloupe
+    plantain prune kimchi sauerkraut gouda ricotta halloumi paneer kefir buttermilk lard ghee
+    cinnamon paprika cumin oregano vanilla cocoa cornflakes cheerios oreo doritos pringles
+    snickers kitkat haribo jerky trail-mix pistachio hazelnut sardine mackerel tilapia
+    crab mussel duck veal chorizo pepperoni prosciutto meatball crumpet seltzer tonic kombucha
+    gatorade prosecco champagne tequila bourbon`,
   dining: `
     coffee kaffee latte cappuccino espresso americano macchiato mocha cortado flat-white cold-brew
     frappuccino frappe tea chai matcha boba bubble-tea hot-chocolate smoothie milkshake shake
@@ -33,6 +39,14 @@ export const FOOD_AND_DRINK: Vocabulary = {
     curry biryani tikka naan samosa tapas paella risotto lasagna carbonara steak ribs brisket bbq
     barbecue soup salad appetizer starter entree dessert pancake waffle crepe omelet omelette
     toast bagel croissant pastry muffin donut doughnut scone brownie cake cupcake cheesecake pie
-    ice-cream icecream gelato frozen-yogurt froyo churro acai lobster oyster`,
+    ice-cream icecream gelato frozen-yogurt froyo churro acai lobster oyster cuppa iced-coffee
+    iced-tea slushie slurpee lassi horchata mimosa spritz negroni shot sake soju guinness nightcap
+    banh-mi pierogi kimbap bibimbap bulgogi tteokbokki hot-pot hotpot chow-mein lo-mein
+    spring-roll gyoza katsu yakitori takoyaki onigiri donburi soba laksa satay nasi-goreng
+    nasi-lemak tom-yum dosa idli thali chaat momo tandoori korma empanada arepa tamale pupusa
+    torta ceviche souvlaki moussaka mezze schnitzel bratwurst currywurst fondue poutine gnocchi
+    ravioli calzone slice footlong hoagie toastie blt grilled-cheese mac-cheese cheesesteak slider
+    corn-dog big-mac whopper happy-meal onion-ring chowder gumbo pasty quiche danish cinnamon-roll
+    eclair macaron tiramisu sundae sorbet cannoli baklava gin-tonic rum-coke vodka-soda g-t`,
   fun: 'popcorn',
 };

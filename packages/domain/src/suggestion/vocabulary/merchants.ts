@@ -11,21 +11,23 @@ export const MERCHANTS: Vocabulary = {
     convenience-store bodega butcher fishmonger liquor-store off-licence bottle-shop walmart
     wal-mart wm-supercenter costco sams-club samsclub bjs tesco sainsbury asda morrisons waitrose
     aldi lidl coop co-op iceland ocado spar kroger safeway publix albertsons wegmans heb h-e-b
-    meijer ralphs vons sprouts giant food-lion stop-shop shoprite trader-joe whole-foods wholefoods
-    wholefds instacart hellofresh hello-fresh blue-apron gousto amazon-fresh 7-eleven 7eleven 7-11
-    seven-eleven lawson familymart loblaws sobeys no-frills woolworths woolies coles iga carrefour
-    auchan monoprix rewe edeka kaufland netto penny-markt albert-heijn mercadona migros`,
+    meijer ralphs vons sprouts giant food-lion stop-shop shoprite trader-joe whole-foods
+    wholefoods wholefds instacart hellofresh hello-fresh blue-apron gousto amazon-fresh 7-eleven
+    7eleven 7-11 seven-eleven lawson familymart loblaws sobeys no-frills woolworths woolies coles
+    iga carrefour auchan monoprix rewe edeka kaufland netto penny-markt albert-heijn mercadona
+    migros fruit-stand fruit-market fish-market veg-market`,
   dining: `
-    restaurant restaurante ristorante restoran cafe caffe cafeteria canteen coffee-shop coffeehouse
-    coffee-house roasters bistro brasserie diner eatery deli grill grille steakhouse pizzeria
-    trattoria osteria taqueria cantina izakaya tavern pub bar taproom brewery brewing bakery
-    backerei patisserie creamery food-truck food-court chippy kopitiam cuisine vending-machine
-    starbucks sbux costa pret nero dunkin tim-hortons timmies peets mcdonald mcd maccas maccies
-    burger-king wendys kfc popeyes chick-fil-a chickfila chipotle taco-bell subway dominos
+    restaurant restaurante ristorante restoran cafe caffe cafeteria canteen coffee-shop
+    coffeehouse coffee-house roasters bistro brasserie diner eatery deli grill grille steakhouse
+    pizzeria trattoria osteria taqueria cantina izakaya tavern pub bar taproom brewery brewing
+    bakery backerei patisserie creamery food-truck food-court chippy kopitiam cuisine
+    vending-machine starbucks sbux costa pret nero dunkin tim-hortons timmies peets mcdonald mcd
+    maccas maccies burger-king wendys kfc popeyes chick-fil-a chickfila chipotle taco-bell dominos
     pizza-hut papa-johns five-guys shake-shack in-n-out panera sweetgreen nandos greggs wagamama
     wetherspoon spoons chilis applebees ihop dennys olive-garden panda-express sonic arbys
     uber-eats ubereats doordash door-dash grubhub postmates seamless deliveroo just-eat justeat
-    lieferando wolt foodpanda swiggy zomato`,
+    lieferando wolt foodpanda swiggy zomato barista waiter waitress hawker food-stall food-stand
+    noodle-bar juice-bar teahouse tea-house gastropub beer-garden subway`,
   transport: `
     gas-station petrol-station service-station filling-station tankstelle auto-repair auto-parts
     uber lyft bolt grab-ride ola didi cabify freenow lime citi-bike citibike zipcar tfl mta bart
@@ -68,7 +70,7 @@ export const MERCHANTS: Vocabulary = {
     travel-agency duty-free airbnb vrbo booking-com expedia agoda hotels-com priceline marriott
     hilton hyatt sheraton ibis premier-inn travelodge holiday-inn ryanair easyjet wizz jetblue
     southwest delta lufthansa klm emirates qantas air-france air-canada eurostar hertz avis sixt
-    europcar`,
+    europcar ryokan riad chalet homestay`,
   education: `udemy coursera edx skillshare masterclass duolingo babbel chegg pearson kumon`,
   other: `usps fedex ups dhl royal-mail western-union red-cross gofundme irs hmrc`,
 };
