@@ -1,1 +1,5 @@
-export const phraseRoutes = {};
+import { VoiceScreen } from '@/screens/phrase/VoiceScreen';
+
+export const phraseRoutes = {
+  Voice: { screen: VoiceScreen, options: { presentation: 'modal' } },
+} as const;
