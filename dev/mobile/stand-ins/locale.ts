@@ -6,6 +6,7 @@ export function createLocaleStandIn(overrides: Partial<Locale> = {}): Locale {
     decimalMark: '.',
     currencyCode: 'USD',
     regionCode: 'US',
+    firstWeekday: 0,
     ...overrides,
   };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
-import { useCategories } from '@/hooks/account/use-categories';
+import { useCategories } from '@/hooks/account/use-account';
 
 import { CategoryPicker } from './CategoryPicker';
 import { CategoryTile } from './CategoryTile';

@@ -1,11 +1,11 @@
 import type { Category } from '@tallypaw/domain/documents/category';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCategories } from '@/hooks/account/use-categories';
+import { useCategories } from '@/hooks/account/use-account';
 import { spacing } from '@/theme/tokens';
 
 import { CategoryGrid } from './CategoryGrid';
@@ -16,6 +16,8 @@ interface CategoryPickerProps {
   onSelect: (category: Category) => void;
   /** Also called after `onSelect`. */
   onClose: () => void;
+  /** Drawn above the grid. */
+  children?: ReactNode;
 }
 
 export function CategoryPicker({
@@ -23,6 +25,7 @@ export function CategoryPicker({
   selectedId,
   onSelect,
   onClose,
+  children,
 }: CategoryPickerProps): ReactElement {
   const { t } = useTranslation('common');
   const categories = useCategories();
@@ -34,6 +37,7 @@ export function CategoryPicker({
 
   return (
     <Sheet isVisible={isVisible} title={t('category.choose')} onClose={onClose}>
+      {children}
       <Card style={styles.card}>
         <CategoryGrid categories={categories} selectedId={selectedId} onSelect={selectCategory} />
       </Card>

@@ -30,6 +30,7 @@ interface ButtonProps extends ButtonAction {
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  'aria-label'?: string;
 }
 
 export function Button({
@@ -42,12 +43,13 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   style,
+  'aria-label': accessibleLabel = label,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

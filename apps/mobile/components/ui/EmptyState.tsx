@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PetMood } from '@/components/pet/artwork/appearance';
 import { PetAvatar } from '@/components/pet/PetAvatar';
+import { useOptionalPet } from '@/hooks/account/use-optional-pet';
 import { radii, shadows, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -12,6 +13,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 
 const PET_SIZE = 148;
+const MASCOT_FORM_ID = 'c2';
 
 interface EmptyStateProps {
   message: string;
@@ -36,10 +38,16 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const pet = useOptionalPet();
   return (
     <View style={styles.state}>
       <View>
-        <PetAvatar formId="c2" size={PET_SIZE} mood={mood} />
+        <PetAvatar
+          formId={pet?.formId ?? MASCOT_FORM_ID}
+          palette={pet?.palette}
+          size={PET_SIZE}
+          mood={mood}
+        />
         {icon && (
           <View style={[styles.badge, { backgroundColor: colors.card }]}>
             <Icon name={icon} color={iconColor ?? colors.secondaryText} />

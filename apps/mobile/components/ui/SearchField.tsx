@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing, typography } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -23,19 +24,17 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
   return (
     <View style={[styles.field, { backgroundColor: colors.fill }]}>
       <Icon name="search" size={20} color={colors.secondaryText} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={placeholder}
         value={value}
         onChangeText={onChangeText}
         placeholder={placeholder}
-        placeholderTextColor={colors.secondaryText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={1.6}
-        style={[styles.input, { color: colors.text }]}
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton
@@ -58,13 +57,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.tile,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-    fontSize: typography.body.fontSize,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1 },
 });

@@ -1,19 +1,18 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, typography } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldError } from './FieldError';
 import { RowSeparator } from './RowSeparator';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends AppTextInputProps {
   label: string;
   error?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 /** A labelled input row for a `ListSection`. A multiline field puts its label above the input. */
@@ -25,7 +24,6 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors } = useTheme();
   const isMultiline = inputProps.multiline === true;
   return (
     <View>
@@ -35,17 +33,10 @@ export function TextField({
         <AppText aria-hidden style={!isMultiline && styles.label}>
           {label}
         </AppText>
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          placeholderTextColor={colors.secondaryText}
-          maxFontSizeMultiplier={2}
           {...inputProps}
-          style={[
-            styles.input,
-            isMultiline ? styles.multiline : styles.singleLine,
-            { color: colors.text },
-            style,
-          ]}
+          style={[isMultiline ? styles.multiline : styles.singleLine, style]}
         />
         {trailing}
       </View>
@@ -63,7 +54,6 @@ const styles = StyleSheet.create({
   },
   column: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   label: { maxWidth: '55%', paddingRight: spacing.xs, paddingVertical: spacing.sm },
-  input: { padding: 0, fontSize: typography.body.fontSize, outlineWidth: 0, outlineStyle: 'solid' },
-  singleLine: { flex: 1, minWidth: 0, minHeight: sizes.row, textAlign: 'right' },
+  singleLine: { flex: 1, minHeight: sizes.row, textAlign: 'right' },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
 });

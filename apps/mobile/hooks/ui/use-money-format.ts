@@ -18,6 +18,8 @@ interface MoneyFormat {
   formatWholeMoney: (amountMinor: number, currency: CurrencyCode) => string;
   /** The text of an amount field: `1234,50`. */
   formatAmountInput: (amountMinor: number, currency: CurrencyCode) => string;
+  /** `$` for USD in the United States, `US$` in Canada. */
+  getCurrencySymbol: (currency: CurrencyCode) => string;
   /** The message for an error from `parseAmount`. */
   formatAmountError: (error: AmountError) => string;
 }
@@ -33,6 +35,11 @@ export function useMoneyFormat(): MoneyFormat {
       formatAmount(amountMinor, currency, languageTag, 'never'),
     formatAmountInput: (amountMinor, currency) =>
       formatPlainAmount(amountMinor, currency, decimalMark),
+    // Hermes lacks NumberFormat.formatToParts on iOS.
+    getCurrencySymbol: (currency) =>
+      formatAmount(0, currency, languageTag, 'never')
+        .replace((0).toLocaleString(languageTag), '')
+        .trim(),
     formatAmountError: (error) => t(`amountError.${error}`),
   };
 }

@@ -5,4 +5,6 @@ export interface Locale {
   decimalMark: '.' | ',';
   currencyCode: string | null;
   regionCode: string | null;
+  /** 0 is Sunday. */
+  firstWeekday: number;
 }

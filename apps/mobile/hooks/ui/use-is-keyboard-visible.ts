@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
+
+/** Android reports the keyboard only after it has moved. */
+const [SHOW_EVENT, HIDE_EVENT] =
+  Platform.OS === 'ios'
+    ? (['keyboardWillShow', 'keyboardWillHide'] as const)
+    : (['keyboardDidShow', 'keyboardDidHide'] as const);
+
+/** Lets a form give up its artwork while the keyboard takes half of the screen. */
+export function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
+}
