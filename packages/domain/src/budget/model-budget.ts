@@ -3,10 +3,11 @@ import type { ConversionTarget } from '../money/conversion';
 import { getMonthlyAverages, type HistoryPeriod } from '../spending/spending-history';
 import type { ModelBudget } from './budget-contracts';
 import { getSurveyShares, type Demographics } from './survey-shares';
-import { allocateWholeUnits } from './whole-units';
+import { allocateWholeUnits, roundToWholeUnits } from './whole-units';
 
 /** Turns a fraction into the integer weight that allocation needs. */
 const SHARE_PRECISION = 1_000_000;
+const CLOSE_SHARE = 0.1;
 
 interface ModelInput {
   monthlyTotalMinor: number;
@@ -14,6 +15,25 @@ interface ModelInput {
   categories: readonly Category[];
   periods: readonly HistoryPeriod[];
   target: ConversionTarget;
+}
+
+/** Returns the mean monthly spend in whole units, or 0 without history. */
+export function getSpendingLevel(
+  periods: readonly HistoryPeriod[],
+  target: ConversionTarget,
+): number {
+  const averages = [...getMonthlyAverages(periods, target).values()];
+  const totalMinor = averages.reduce((sum, averageMinor) => sum + averageMinor, 0);
+  return roundToWholeUnits(totalMinor, target.defaultCurrency);
+}
+
+/** Returns on which side of the model `ownMinor` lies. Within a tenth of it counts as close. */
+export function compareWithModel(
+  ownMinor: number,
+  modelMinor: number,
+): 'above' | 'below' | 'close' {
+  if (Math.abs(ownMinor - modelMinor) <= modelMinor * CLOSE_SHARE) return 'close';
+  return ownMinor > modelMinor ? 'above' : 'below';
 }
 
 /**

@@ -21,7 +21,6 @@ export interface MonthComparison extends ComparedAmounts {
   baseRange: DateRange;
   /** True for the month in progress, which is compared with the same days of the base month. */
   isPartial: boolean;
-  hasBaseEntries: boolean;
   /** The categories of either month, largest absolute change first. */
   categories: (ComparedAmounts & { categoryId: string })[];
   missingCurrencies: CurrencyCode[];
@@ -58,7 +57,6 @@ export function compareMonths(
     currentRange: getRangeUntil(month, lastDay),
     baseRange: getRangeUntil(baseMonth, lastDay),
     isPartial: lastDay !== null,
-    hasBaseEntries: base.entryCount > 0,
     categories: [...categoryIds]
       .map((categoryId) => ({
         categoryId,

@@ -23,7 +23,8 @@ export interface HistoryPeriod {
   entries: readonly Entry[];
 }
 
-function getPeriodRange(today: IsoDate, periodIndex: number): DateRange {
+/** Returns the month of dates that ends `periodIndex` months before `today`. */
+export function getPeriodRange(today: IsoDate, periodIndex: number): DateRange {
   const todayDate = parseIsoDate(today);
   return {
     start: shiftDate(formatIsoDate(subMonths(todayDate, periodIndex + 1)), 1),
@@ -36,7 +37,6 @@ export function getHistoryRange(today: IsoDate): DateRange {
   return { start: getPeriodRange(today, PERIOD_COUNT - 1).start, end: today };
 }
 
-/** Returns the period that ends `periodIndex` months before `today`. */
 export function getPeriod(
   entries: readonly Entry[],
   today: IsoDate,
