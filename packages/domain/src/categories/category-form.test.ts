@@ -3,7 +3,7 @@ import { createCategoryFormSchema } from './category-form';
 
 function parseName(name, otherCategories = DEFAULT_CATEGORIES) {
   const values = { name, icon: 'tag', color: '#2FA866', isEssential: false };
-  return createCategoryFormSchema(otherCategories).safeParse(values);
+  return createCategoryFormSchema(otherCategories, String).safeParse(values);
 }
 
 describe('createCategoryFormSchema', () => {

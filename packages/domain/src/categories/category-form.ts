@@ -4,8 +4,7 @@ import { categorySchema, MAX_CATEGORY_NAME_LENGTH, type Category } from '../docu
 import { foldText } from '../statement/fold-text';
 import { createUserTextSchema } from '../text/mask-card-numbers';
 
-/** The message of each issue that the form schema reports. */
-export type CategoryFormError = 'nameRequired' | 'nameTaken' | 'nameArchived';
+type CategoryFormError = 'nameRequired' | 'nameTaken' | 'nameArchived';
 
 export type CategoryFormValues = Pick<Category, 'name' | 'icon' | 'color' | 'isEssential'>;
 
@@ -22,11 +21,12 @@ function findNameError(
 /** Returns the editor's schema. A name must differ from those of `otherCategories`. */
 export function createCategoryFormSchema(
   otherCategories: readonly Category[],
+  formatError: (error: CategoryFormError) => string,
 ): z.ZodType<CategoryFormValues, CategoryFormValues> {
   return categorySchema.pick({ icon: true, color: true, isEssential: true }).extend({
     name: createUserTextSchema(MAX_CATEGORY_NAME_LENGTH).superRefine((name, context) => {
-      const message = findNameError(name, otherCategories);
-      if (message !== null) context.addIssue({ code: 'custom', message });
+      const error = findNameError(name, otherCategories);
+      if (error !== null) context.addIssue({ code: 'custom', message: formatError(error) });
     }),
   });
 }

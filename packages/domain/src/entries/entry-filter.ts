@@ -59,3 +59,8 @@ export function matchesFilter(entry: Entry, filter: EntryFilter): boolean {
     (paymentMethods.length === 0 || paymentMethods.some((method) => method === entry.paymentMethod))
   );
 }
+
+/** Adds `value` to `values`, or removes it when it is present. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

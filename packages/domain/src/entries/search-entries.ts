@@ -30,7 +30,6 @@ export interface EntryListing {
   entryCount: number;
   /** Excludes the entries that need a rate for one of `missingCurrencies`. */
   totalMinor: number;
-  totalsByOwner: Map<string, number>;
   missingCurrencies: Set<CurrencyCode>;
 }
 
@@ -64,8 +63,6 @@ function appendMatch(listing: EntryListing, match: EntryMatch): void {
   }
   if (day.totalMinor !== null) day.totalMinor += spendMinor;
   listing.totalMinor += spendMinor;
-  const ownerTotalMinor = listing.totalsByOwner.get(entry.ownerId) ?? 0;
-  listing.totalsByOwner.set(entry.ownerId, ownerTotalMinor + spendMinor);
 }
 
 /** Groups the matching `entries`, which must be ordered by date, by day without blocking the thread. */
@@ -85,11 +82,21 @@ export async function searchEntries(
     days: [],
     entryCount: 0,
     totalMinor: 0,
-    totalsByOwner: new Map(),
     missingCurrencies: new Set(),
   };
   for (const match of matches) {
     if (match !== null) appendMatch(listing, match);
   }
   return listing;
+}
+
+/** Returns what each owner paid over `days`, largest first. */
+export function sumByOwner(days: readonly EntryDay[]): { ownerId: string; totalMinor: number }[] {
+  const totals = new Map<string, number>();
+  for (const { entry, spendMinor } of days.flatMap((day) => day.matches)) {
+    totals.set(entry.ownerId, (totals.get(entry.ownerId) ?? 0) + (spendMinor ?? 0));
+  }
+  return [...totals]
+    .map(([ownerId, totalMinor]) => ({ ownerId, totalMinor }))
+    .sort((left, right) => right.totalMinor - left.totalMinor);
 }

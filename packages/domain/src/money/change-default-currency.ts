@@ -26,14 +26,21 @@ export function listSavedRates(table: RateTable, targetCurrency: CurrencyCode): 
 
 /**
  * Returns the mutations that make `newCurrency` the default, where `rate` converts the current
- * default to it. Currencies that convert to the current default are chained through `rate` unless
- * they have a rate already. The setting comes last, so no total is ever without its rate.
+ * default to it, or is null when nothing needs converting. Currencies that convert to the current
+ * default are chained through `rate` unless they have a rate already. The setting comes last, so no
+ * total is ever without its rate.
  */
 export function listCurrencyChangeMutations(
   { defaultCurrency, conversionRates }: ConversionTarget,
   newCurrency: CurrencyCode,
-  rate: Rate,
+  rate: Rate | null,
 ): Mutation[] {
+  const settingMutation: Mutation = {
+    type: 'updateSettings',
+    changes: { defaultCurrency: newCurrency },
+  };
+  if (rate === null) return [settingMutation];
+
   const chainedRates = listSavedRates(conversionRates, defaultCurrency)
     .filter(({ sourceCurrency }) => sourceCurrency !== newCurrency)
     .filter(({ sourceCurrency }) => !(getRateKey(sourceCurrency, newCurrency) in conversionRates))
@@ -48,5 +55,5 @@ export function listCurrencyChangeMutations(
       ...saved,
     }),
   );
-  return [...rateMutations, { type: 'updateSettings', changes: { defaultCurrency: newCurrency } }];
+  return [...rateMutations, settingMutation];
 }

@@ -24,3 +24,8 @@ export function searchCurrencies(
     ),
   ).sort((left, right) => getRank(left) - getRank(right) || (left.code < right.code ? -1 : 1));
 }
+
+/** Falls back to the code for a currency that ISO 4217 has withdrawn. */
+export function getCurrencyName(code: CurrencyCode): string {
+  return findIsoCurrency(code)?.currency ?? code;
+}

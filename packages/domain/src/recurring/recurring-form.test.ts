@@ -6,7 +6,7 @@ const RULE = buildRecurringRule();
 
 function parseForm(overrides, decimalMark = '.') {
   const values = { ...toRecurringFormValues(RULE, decimalMark), ...overrides };
-  return createRecurringFormSchema(TODAY, decimalMark).safeParse(values);
+  return createRecurringFormSchema(TODAY, decimalMark, String).safeParse(values);
 }
 
 describe('createRecurringFormSchema', () => {
@@ -38,7 +38,7 @@ describe('createRecurringFormSchema', () => {
 
   it('accepts the unchanged start of a rule that is over ten years old', () => {
     const oldRule = buildRecurringRule({ startMonth: '2010-01' });
-    const schema = createRecurringFormSchema(TODAY, '.', oldRule);
+    const schema = createRecurringFormSchema(TODAY, '.', String, oldRule);
     expect(schema.safeParse(toRecurringFormValues(oldRule, '.')).success).toBe(true);
   });
 });

@@ -9,7 +9,6 @@ import type { DecimalMark } from '../money/decimal-text';
 /** Bounds the number of entries that a new rule generates at once. */
 export const MAX_BACKDATED_YEARS = 10;
 
-/** The message of each issue that the form schema reports. */
 export type RecurringFormError =
   AmountError | 'categoryMissing' | 'rateInvalid' | 'startTooEarly' | 'endBeforeStart';
 
@@ -28,13 +27,14 @@ export type RecurringFormFields = Omit<
 export function createRecurringFormSchema(
   today: IsoDate,
   decimalMark: DecimalMark,
+  formatError: (error: RecurringFormError) => string,
   savedRule?: RecurringRule,
 ): z.ZodType<RecurringFormFields, RecurringFormValues> {
   const earliestMonth = shiftMonth(getMonthOf(today), -12 * MAX_BACKDATED_YEARS);
 
   return recurringFormValuesSchema.transform((values, context) => {
-    function reportError(field: keyof RecurringFormValues, message: RecurringFormError): never {
-      context.addIssue({ code: 'custom', path: [field], message });
+    function reportError(field: keyof RecurringFormValues, error: RecurringFormError): never {
+      context.addIssue({ code: 'custom', path: [field], message: formatError(error) });
       return z.NEVER;
     }
 

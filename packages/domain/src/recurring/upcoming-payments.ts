@@ -6,7 +6,12 @@ import { listUngeneratedDates } from './schedule';
 
 export const UPCOMING_DAY_COUNT = 30;
 
-export interface UpcomingPayment {
+type Schedule = Pick<
+  RecurringRule,
+  'dayOfMonth' | 'startMonth' | 'endMonth' | 'lastGeneratedMonth'
+>;
+
+interface UpcomingPayment {
   rule: RecurringRule;
   date: IsoDate;
 }
@@ -19,9 +24,9 @@ export interface UpcomingSummary {
   missingCurrencies: CurrencyCode[];
 }
 
-/** Returns the first due date of `rule` that has not been generated, or null once it has ended. */
-export function getNextDueDate(rule: RecurringRule): IsoDate | null {
-  const { startMonth, endMonth, lastGeneratedMonth, dayOfMonth } = rule;
+/** Returns the first due date of `schedule` that has not been generated, or null once it has ended. */
+export function getNextDueDate(schedule: Schedule): IsoDate | null {
+  const { startMonth, endMonth, lastGeneratedMonth, dayOfMonth } = schedule;
   const hasStarted = lastGeneratedMonth !== null && lastGeneratedMonth >= startMonth;
   const month = hasStarted ? shiftMonth(lastGeneratedMonth, 1) : startMonth;
   return endMonth !== null && month > endMonth ? null : getDateInMonth(month, dayOfMonth);

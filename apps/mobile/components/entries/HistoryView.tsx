@@ -1,0 +1,78 @@
+import { getMonthOf } from '@tallypaw/domain/calendar/dates';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { useEntryHistory, isSearching } from '@/hooks/entries/use-entry-history';
+import type { EntryCriteria } from '@/hooks/entries/use-entry-listing';
+import { useDateFormat } from '@/hooks/ui/use-date-format';
+
+import { EntryList } from './EntryList';
+import { ListingNotices } from './ListingNotices';
+import { ListingSummary } from './ListingSummary';
+import { MemberTotals } from './MemberTotals';
+
+interface HistoryViewProps {
+  criteria: EntryCriteria;
+  onClearSearch: () => void;
+}
+
+export function HistoryView({ criteria, onClearSearch }: HistoryViewProps): ReactElement {
+  const { t } = useTranslation('entries');
+  const { formatMonthName } = useDateFormat();
+  const history = useEntryHistory(criteria);
+  const { result, rows, status, hasEarlierMonths } = history;
+  const isSearchResult = result !== null && isSearching(result.criteria);
+
+  function renderSummary(): ReactElement | null {
+    if (isSearchResult) return <ListingSummary label={t('resultTotal')} result={result} />;
+    const [latestDay] = result?.days ?? [];
+    if (criteria.scope === 'mine' || result === null || latestDay === undefined) return null;
+    const month = getMonthOf(latestDay.date);
+    return (
+      <MemberTotals
+        title={t('members.titleInMonth', { month: formatMonthName(month) })}
+        days={result.days.filter(({ date }) => getMonthOf(date) === month)}
+      />
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (status === 'error' || status === 'offline') return null;
+    if (result === null || status === 'loading' || (rows.length === 0 && hasEarlierMonths)) {
+      return <LoadingState message={isSearching(criteria) ? t('searching') : undefined} />;
+    }
+    if (rows.length > 0) return null;
+    return isSearchResult ? (
+      <EmptyState
+        icon="search"
+        title={t('noResults.title')}
+        message={t('noResults.message')}
+        action={{ label: t('noResults.action'), onPress: onClearSearch }}
+      />
+    ) : (
+      <EmptyState title={t('empty.title')} message={t(`empty.${criteria.scope}`)} />
+    );
+  }
+
+  return (
+    <EntryList
+      // A new result starts at the top of the list.
+      key={JSON.stringify(result?.criteria ?? criteria)}
+      rows={rows}
+      categories={history.categories}
+      scope={criteria.scope}
+      header={
+        <>
+          <SyncIndicator />
+          <ListingNotices listing={history} />
+          {renderSummary()}
+        </>
+      }
+      footer={renderFooter()}
+      onEndReached={history.showMoreRows}
+    />
+  );
+}
