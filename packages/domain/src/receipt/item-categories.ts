@@ -10,12 +10,11 @@ export function getSuggestionText(
 
 /** Returns the category with the largest sum of amounts, or null when no item has one. */
 export function findDominantCategory(
-  items: { categoryId: string | null; amountMinor: number }[],
+  items: { categoryId: string | null; amount: number }[],
 ): string | null {
   const sumByCategory = new Map<string, number>();
-  for (const { categoryId, amountMinor } of items) {
-    if (categoryId)
-      sumByCategory.set(categoryId, (sumByCategory.get(categoryId) ?? 0) + amountMinor);
+  for (const { categoryId, amount } of items) {
+    if (categoryId) sumByCategory.set(categoryId, (sumByCategory.get(categoryId) ?? 0) + amount);
   }
   return [...sumByCategory].sort((first, second) => second[1] - first[1])[0]?.[0] ?? null;
 }

@@ -51,12 +51,13 @@ export function parseReceipt(textRows: TextRow[], options: ReceiptOptions): Rece
   };
   const labels = findItemLabels(rows, items);
   const merchant = findMerchant(textRows);
+  const isForeign = currency !== null && currency !== options.defaultCurrency;
   const date = findDate(textRows, options.dateOrder, options.today);
 
   return {
     merchant: merchant && sanitizeText(merchant),
     date: date?.value ?? null,
-    isDateDoubtful: date?.isDoubtful ?? false,
+    isDateDoubtful: date !== null && (date.hasConflict || (isForeign && date.isOrderAmbiguous)),
     isRestaurant: textRows.some((row) => RESTAURANT_WORDING.test(getRowText(row))),
     currency,
     items: items.slice(0, MAX_ITEM_COUNT).map(({ amount }, index) => ({

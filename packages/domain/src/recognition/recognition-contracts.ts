@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { isoDateSchema } from '../calendar/dates';
-import { defineContract } from '../callable/contract';
+import { defineContract, type ContractResponse } from '../callable/contract';
 import { currencyCodeSchema } from '../money/currency';
 import { receiptSchema } from '../receipt/receipt';
 import { DATE_ORDERS } from '../statement/date-cell';
@@ -19,6 +19,8 @@ const photoRequestSchema = z.object({
   /** The order of day and month in the user's region. */
   dateOrder: z.enum(DATE_ORDERS),
 });
+
+export type PhotoRequest = z.infer<typeof photoRequestSchema>;
 
 export const readReceiptContract = defineContract({
   name: 'readReceipt',
@@ -52,3 +54,5 @@ export const readStatementPhotoContract = defineContract({
   ]),
   timeoutSeconds: RECOGNITION_TIMEOUT_SECONDS,
 });
+
+export type ReceiptReading = Exclude<ContractResponse<typeof readReceiptContract>, PhotoFailure>;
