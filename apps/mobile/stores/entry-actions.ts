@@ -12,6 +12,7 @@ import { getReplyMonth, type Reply } from '@tallypaw/domain/documents/reply';
 import { getSharingChanges } from '@tallypaw/domain/household/sharing';
 import { splitIntoBatches } from '@tallypaw/domain/mutations/handler';
 import type { Mutation } from '@tallypaw/domain/mutations/mutation';
+import { DAILY_BONUS_XP, ENTRY_XP } from '@tallypaw/domain/pet/progress';
 import { AVERAGE_DAY_COUNT, evaluateTone, type ToneFacts } from '@tallypaw/domain/pet/tone';
 
 import type { AccountSession } from './account-session';
@@ -35,33 +36,54 @@ export function buildEntry(session: AccountSession, draft: EntryDraft): Entry {
   return createEntry(draft, { id: createId(), profile, categories, today, createdAt });
 }
 
-/** Stores `mutations`, one of which adds `entry` with a reward, and reports what followed. */
+/** Stores `mutations`, which add each of `entries` with a reward, and reports what followed. */
 export async function dispatchLog(
   session: AccountSession,
-  entry: Entry,
+  entries: readonly Entry[],
   mutations: Mutation[],
-): Promise<LogResult> {
-  await session.loadMonths(listMonthsInRange(getTrailingRange(entry.date, AVERAGE_DAY_COUNT)));
+): Promise<LogResult[]> {
+  await session.loadMonths(
+    entries.flatMap(({ date }) => listMonthsInRange(getTrailingRange(date, AVERAGE_DAY_COUNT))),
+  );
   const before = session.getState();
   await session.dispatch(...mutations);
   const after = session.getState();
   const { profile, today } = after;
-  const savedEntry = session.findEntry(entry.id) ?? entry;
-  const householdLedger = savedEntry.householdId === null ? null : getHouseholdLedger(after);
-  return {
-    entry: savedEntry,
-    xpGained: after.activePet.xp - before.activePet.xp,
-    isNewDay: !before.profile.loggedDays.includes(today),
-    facts: evaluateTone({ entry: savedEntry, profile, ownLedger: after, householdLedger, today }),
-  };
+  const isNewDay = !before.profile.loggedDays.includes(today);
+
+  return entries.map((entry, index) => {
+    const householdLedger = entry.householdId === null ? null : getHouseholdLedger(after);
+    const hasBonus = isNewDay && index === 0;
+    return {
+      entry,
+      xpGained: hasBonus ? ENTRY_XP + DAILY_BONUS_XP : ENTRY_XP,
+      isNewDay: hasBonus,
+      facts: evaluateTone({ entry, profile, ownLedger: after, householdLedger, today }),
+    };
+  });
 }
 
-/** Saves one entry with its XP, streak and food. */
-export async function logEntry(session: AccountSession, draft: EntryDraft): Promise<LogResult> {
+/** Saves each of `drafts` with its XP, streak and food. When storage fails, none is saved. */
+export async function logEntries(
+  session: AccountSession,
+  drafts: readonly EntryDraft[],
+): Promise<LogResult[]> {
   session.refreshToday();
-  const entry = buildEntry(session, draft);
-  const reward = await getRewardContext(session, [entry]);
-  return dispatchLog(session, entry, [{ type: 'addEntries', entries: [entry], reward }]);
+  // Distinct creation times keep the entries in the order of `drafts`.
+  const entries = drafts
+    .map((draft) => buildEntry(session, draft))
+    .map((entry, index) => ({ ...entry, createdAt: entry.createdAt + index }));
+  const reward = await getRewardContext(session, entries);
+  const mutations = entries.map((entry): Mutation => ({
+    type: 'addEntries',
+    entries: [entry],
+    reward,
+  }));
+  return dispatchLog(session, entries, mutations);
+}
+
+export async function logEntry(session: AccountSession, draft: EntryDraft): Promise<LogResult> {
+  return (await logEntries(session, [draft]))[0]!;
 }
 
 /**

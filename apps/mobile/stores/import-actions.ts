@@ -54,7 +54,8 @@ export async function importEntries(
     onProgress?.(savedCount);
   }
   const lastMutation: Mutation = { type: 'addEntries', entries: lastPart, reward };
-  return { ...(await dispatchLog(session, lastEntry, [lastMutation])), batch };
+  const [result] = await dispatchLog(session, [lastEntry], [lastMutation]);
+  return { ...result!, batch };
 }
 
 /** Deletes the batch and all of its entries, also those that were edited since. */

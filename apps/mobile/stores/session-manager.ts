@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { cancelReminders } from '@/lib/reminders/reminder-schedule';
 import type { AppServices } from '@/lib/services/app-services';
 import type { AuthUser } from '@/lib/services/auth';
 import { AccountDeletedError } from '@/lib/sync/synchronize';
@@ -55,7 +56,10 @@ export class SessionManager {
     const setPhase = (phase: SessionPhase): void => {
       if (attemptNumber === this.attemptNumber) this.store.setState({ phase });
     };
-    if (user === null) return setPhase({ status: 'signedOut' });
+    if (user === null) {
+      setPhase({ status: 'signedOut' });
+      return cancelReminders(this.services.notifier);
+    }
 
     setPhase({ status: 'opening' });
     try {

@@ -1,40 +1,40 @@
 import type { DeviceServices } from '@/lib/services/app-services';
 
 import { AppLifecycleStandIn } from './app-lifecycle';
-import { createAppearanceStandIn, type AppearanceStandIn } from './appearance';
-import { createCameraStandIn, type CameraStandIn } from './camera';
+import { createAppearanceStandIn } from './appearance';
+import { createCameraStandIn } from './camera';
 import { ClockStandIn } from './clock';
 import { ConnectivityStandIn } from './connectivity';
 import { datePickerStandIn } from './date-picker';
-import { createDialogsStandIn, type DialogsStandIn } from './dialogs';
-import { createDocumentPickerStandIn, type DocumentPickerStandIn } from './document-picker';
-import { createFileExporterStandIn, type FileExporterStandIn } from './file-exporter';
-import { createHapticsStandIn, type HapticsStandIn } from './haptics';
+import { createDialogsStandIn } from './dialogs';
+import { createDocumentPickerStandIn } from './document-picker';
+import { createFileExporterStandIn } from './file-exporter';
+import { createHapticsStandIn } from './haptics';
 import { createLocaleStandIn } from './locale';
-import { createMediaStoreStandIn, type MediaStoreStandIn } from './media-store';
-import { createNotifierStandIn, type NotifierStandIn } from './notifier';
+import { createMediaStoreStandIn } from './media-store';
+import { createNotifierStandIn } from './notifier';
 import { RecorderStandIn } from './recorder';
 import { StorageStandIn } from './storage';
-import { createSystemSettingsStandIn, type SystemSettingsStandIn } from './system-settings';
-import { createTextSharingStandIn, type TextSharingStandIn } from './text-sharing';
+import { createSystemSettingsStandIn } from './system-settings';
+import { createTextSharingStandIn } from './text-sharing';
 
 /** The device services, each with the controls that tests use. */
 export interface StandIns extends DeviceServices {
-  appearance: AppearanceStandIn;
+  appearance: ReturnType<typeof createAppearanceStandIn>;
   appLifecycle: AppLifecycleStandIn;
-  camera: CameraStandIn;
+  camera: ReturnType<typeof createCameraStandIn>;
   clock: ClockStandIn;
   connectivity: ConnectivityStandIn;
-  dialogs: DialogsStandIn;
-  documentPicker: DocumentPickerStandIn;
-  fileExporter: FileExporterStandIn;
-  haptics: HapticsStandIn;
-  mediaStore: MediaStoreStandIn;
-  notifier: NotifierStandIn;
+  dialogs: ReturnType<typeof createDialogsStandIn>;
+  documentPicker: ReturnType<typeof createDocumentPickerStandIn>;
+  fileExporter: ReturnType<typeof createFileExporterStandIn>;
+  haptics: ReturnType<typeof createHapticsStandIn>;
+  mediaStore: ReturnType<typeof createMediaStoreStandIn>;
+  notifier: ReturnType<typeof createNotifierStandIn>;
   recorder: RecorderStandIn;
   storage: StorageStandIn;
-  systemSettings: SystemSettingsStandIn;
-  textSharing: TextSharingStandIn;
+  systemSettings: ReturnType<typeof createSystemSettingsStandIn>;
+  textSharing: ReturnType<typeof createTextSharingStandIn>;
 }
 
 export function createStandIns(): StandIns {

@@ -1,4 +1,4 @@
-import { getMonthRange } from '@tallypaw/domain/calendar/dates';
+import { getMonthOf, getMonthRange } from '@tallypaw/domain/calendar/dates';
 import { budgetSchema } from '@tallypaw/domain/documents/budget';
 import { entrySchema } from '@tallypaw/domain/documents/entry';
 import { householdSchema, memberSchema } from '@tallypaw/domain/documents/household';
@@ -8,7 +8,9 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
+  limit,
   onSnapshot,
+  orderBy,
   query,
   runTransaction,
   where,
@@ -27,6 +29,11 @@ export function createHouseholdRemote(
   const householdReference = doc(firestore, 'households', householdId);
   const members = collection(householdReference, 'members');
   const isInHousehold = where('householdId', '==', householdId);
+  const sharedEntries = query(
+    collectionGroup(firestore, 'entries'),
+    isInHousehold,
+    where('isPrivate', '==', false),
+  );
 
   async function fetchPartnerRows<Row>(rowQuery: Query, schema: z.ZodType<Row>): Promise<Row[]> {
     const { docs } = await getDocsFromServer(rowQuery);
@@ -49,14 +56,12 @@ export function createHouseholdRemote(
     },
     fetchPartnerEntries(month) {
       const { start, end } = getMonthRange(month);
-      const entries = query(
-        collectionGroup(firestore, 'entries'),
-        isInHousehold,
-        where('isPrivate', '==', false),
-        where('date', '>=', start),
-        where('date', '<=', end),
-      );
+      const entries = query(sharedEntries, where('date', '>=', start), where('date', '<=', end));
       return fetchPartnerRows(entries, entrySchema);
+    },
+    async fetchEarliestMonth() {
+      const { docs } = await getDocsFromServer(query(sharedEntries, orderBy('date'), limit(1)));
+      return docs[0] ? getMonthOf(docs[0].get('date')) : null;
     },
     // `updateDoc` would wait without limit while offline. A transaction rejects.
     updateOwnPet: (pet) =>

@@ -7,11 +7,17 @@ import entries from './locales/en/entries.json';
 import exportText from './locales/en/export.json';
 import home from './locales/en/home.json';
 import household from './locales/en/household.json';
+import importText from './locales/en/import.json';
 import log from './locales/en/log.json';
+import onboarding from './locales/en/onboarding.json';
 import pet from './locales/en/pet.json';
+import photo from './locales/en/photo.json';
+import phrase from './locales/en/phrase.json';
+import receipt from './locales/en/receipt.json';
 import recurring from './locales/en/recurring.json';
 import reports from './locales/en/reports.json';
 import settings from './locales/en/settings.json';
+import signIn from './locales/en/signIn.json';
 import sync from './locales/en/sync.json';
 import tips from './locales/en/tips.json';
 
@@ -26,11 +32,17 @@ export const en = {
   export: exportText,
   home,
   household,
+  import: importText,
   log,
+  onboarding,
   pet,
+  photo,
+  phrase,
+  receipt,
   recurring,
   reports,
   settings,
+  signIn,
   sync,
   tips,
 };

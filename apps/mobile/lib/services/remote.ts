@@ -37,6 +37,8 @@ export interface HouseholdRemote {
   fetchMembers(): Promise<Member[]>;
   fetchPartnerBudgets(): Promise<Budget[]>;
   fetchPartnerEntries(month: YearMonth): Promise<Entry[]>;
+  /** Resolves to the month of the oldest shared entry, or null when there is none. */
+  fetchEarliestMonth(): Promise<YearMonth | null>;
   updateOwnPet(pet: MemberPet): Promise<void>;
   /** Calls `listener` when a member document changes or access ends. Returns the unsubscriber. */
   subscribeToMembers(listener: () => void): () => void;

@@ -1,4 +1,4 @@
-import { timestampSchema, type YearMonth } from '@tallypaw/domain/calendar/dates';
+import { timestampSchema, yearMonthSchema, type YearMonth } from '@tallypaw/domain/calendar/dates';
 import { budgetSchema } from '@tallypaw/domain/documents/budget';
 import { entrySchema } from '@tallypaw/domain/documents/entry';
 import {
@@ -25,6 +25,8 @@ const overviewSchema = householdSchema.extend({
   /** Longest-standing first, former members included. */
   members: z.array(memberSchema),
   partnerBudgets: z.array(budgetSchema),
+  /** No other member has a shared entry before this month. Null when they have none. */
+  earliestMonth: yearMonthSchema.nullable(),
   fetchedAt: timestampSchema,
 });
 export type HouseholdOverview = z.infer<typeof overviewSchema>;
@@ -83,28 +85,27 @@ export class HouseholdCache {
     // The stamps are read first, so a row written during the refresh is fetched again next time.
     const [details, members] = await Promise.all([remote.fetchHousehold(), remote.fetchMembers()]);
     members.sort((left, right) => left.joinedAt - right.joinedAt);
-    const isStale =
-      cached.household === null ||
-      getPartnerStamps(cached.household.members, ownerId) !== getPartnerStamps(members, ownerId);
+    const stamps = getPartnerStamps(members, ownerId);
+    const current =
+      cached.household && getPartnerStamps(cached.household.members, ownerId) === stamps
+        ? cached.household
+        : null;
 
     const missingMonths = months.filter(
-      (month) => isStale || !(month in cached.partnerEntriesByMonth),
+      (month) => current === null || !(month in cached.partnerEntriesByMonth),
     );
-    const [partnerBudgets, fetchedMonths] = await Promise.all([
-      cached.household && !isStale ? cached.household.partnerBudgets : remote.fetchPartnerBudgets(),
+    const [partnerBudgets, earliestMonth, fetchedMonths] = await Promise.all([
+      current ? current.partnerBudgets : remote.fetchPartnerBudgets(),
+      current ? current.earliestMonth : remote.fetchEarliestMonth(),
       Promise.all(
         missingMonths.map(
           async (month) => [month, await remote.fetchPartnerEntries(month)] as const,
         ),
       ),
     ]);
-    const household = {
-      ...details,
-      members,
-      partnerBudgets,
-      fetchedAt: this.clock.now().getTime(),
-    };
-    await this.save(household, Object.fromEntries(fetchedMonths), isStale);
+    const fetchedAt = this.clock.now().getTime();
+    const household = { ...details, members, partnerBudgets, earliestMonth, fetchedAt };
+    await this.save(household, Object.fromEntries(fetchedMonths), current === null);
 
     const publishedPet = members.find(({ userId }) => userId === ownerId)?.pet;
     if (JSON.stringify(publishedPet) !== JSON.stringify(ownPet)) await remote.updateOwnPet(ownPet);

@@ -1,1 +1,3 @@
-export const householdRoutes = {};
+import { HouseholdScreen } from '@/screens/household/HouseholdScreen';
+
+export const householdRoutes = { Household: HouseholdScreen };
