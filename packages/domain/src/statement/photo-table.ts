@@ -19,6 +19,13 @@ export const PHOTO_COLUMNS: ColumnMapping = {
   statusColumn: null,
 };
 
+/** Whether two photos show the same page. Descriptions are ignored, since recognition varies most in them. */
+export function isSamePage(left: StatementPage, right: StatementPage): boolean {
+  const listDigits = ({ rows }: StatementPage): string =>
+    rows.map(({ dateText, amountText }) => `${dateText}${amountText}`.replace(/\D/g, '')).join();
+  return listDigits(left) === listDigits(right);
+}
+
 /**
  * Joins photographed pages into one table, so that date order, decimal mark and sign are decided
  * across all of them. When no page prints its period, dates without a year end at `today`.
