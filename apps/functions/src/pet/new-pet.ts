@@ -1,10 +1,10 @@
-import { randomInt } from 'node:crypto';
-
 import type { Pet } from '@tallypaw/domain/documents/pet';
 import { getFormStage } from '@tallypaw/domain/pet/forms';
 import { STAGE_THRESHOLDS } from '@tallypaw/domain/pet/progress';
-import { SHARE_CODE_ALPHABET, SHARE_CODE_LENGTH } from '@tallypaw/domain/pet/share-code';
+import { SHARE_CODE_LENGTH } from '@tallypaw/domain/pet/share-code';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { generateCode } from '../generate-code';
 
 /** One document per pet, keyed by its code. Account deletion finds them by `ownerId`. */
 export const SHARE_CODES_COLLECTION = 'shareCodes';
@@ -17,12 +17,6 @@ export interface ShareCodeDocument {
 export type NewPetFields = Pick<Pet, 'id' | 'name' | 'personality' | 'createdAt'> &
   Partial<Pick<Pet, 'formId' | 'palette'>>;
 
-function generateShareCode(): string {
-  return Array.from({ length: SHARE_CODE_LENGTH }, () =>
-    SHARE_CODE_ALPHABET.charAt(randomInt(SHARE_CODE_ALPHABET.length)),
-  ).join('');
-}
-
 /**
  * Builds a pet at the start of its form's stage and reserves its share code. The caller writes the
  * pet in the same `transaction`, and calls this after its reads. A code that is already taken fails
@@ -34,7 +28,7 @@ export function buildNewPet(
   ownerId: string,
   { formId = 'hatchling', palette = null, ...fields }: NewPetFields,
 ): Pet {
-  const shareCode = generateShareCode();
+  const shareCode = generateCode(SHARE_CODE_LENGTH);
   const reservation: ShareCodeDocument = { ownerId, petId: fields.id };
   transaction.create(firestore.collection(SHARE_CODES_COLLECTION).doc(shareCode), reservation);
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountSession } from '@/hooks/account/use-account';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useServices } from '@/hooks/use-services';
-import { logEntry, saveReply, type LogResult } from '@/stores/entry-actions';
+import { logEntries, saveReply, type LogResult } from '@/stores/entry-actions';
 import { composeReply } from '@/stores/reply-actions';
 
 import { getReplyQueryKey, type PetReply } from './use-pet-reply';
@@ -54,12 +54,12 @@ export function useLogEntries(): LogActions {
       .catch(() => showToast({ message: t('replyNotSaved') }));
   }
 
-  async function logEntries(drafts: readonly EntryDraft[]): Promise<LogResult[]> {
-    const results: LogResult[] = [];
-    for (const draft of drafts) results.push(await logEntry(session, draft));
-    startReply(results);
-    return results;
-  }
-
-  return { logEntries, startReply };
+  return {
+    logEntries: async (drafts) => {
+      const results = await logEntries(session, drafts);
+      startReply(results);
+      return results;
+    },
+    startReply,
+  };
 }

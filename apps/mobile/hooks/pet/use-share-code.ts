@@ -1,5 +1,5 @@
 import type { Pet } from '@tallypaw/domain/documents/pet';
-import { formatShareCode } from '@tallypaw/domain/pet/share-code';
+import { formatCode } from '@tallypaw/domain/text/invitation-code';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/hooks/ui/use-toast';
@@ -15,7 +15,7 @@ export function useShareCode(pet: Pet): ShareCodeActions {
   const { t } = useTranslation('pet');
   const { textSharing } = useServices();
   const { showToast } = useToast();
-  const code = formatShareCode(pet.shareCode);
+  const code = formatCode(pet.shareCode);
   const reportFailure = (): void => showToast({ message: t('shareCode.failed') });
 
   return {
