@@ -15,6 +15,7 @@ import {
 } from './token';
 
 const MAX_BARE_COUNT = 12;
+const MAX_HEAD_COUNT = 4;
 
 /** A number before one of these is a measure or a count, whatever its size. */
 const UNIT_WORDS = createWordSet(`
@@ -34,6 +35,7 @@ const UNCOUNTED_PLURALS = createWordSet(`
 const NOT_PAID_BEFORE = createAlternation(
   '(?:saved?|saving|instead of|down from|originally|normally|usually|including|includes|incl|' +
     'paid with|out of|coupon for|discount of)(?: an?| the)?$',
+  '(?:ending(?: in| with)?|(?:order|invoice|receipt|account|ref) (?:number|no))$',
   '(?:budget|balance|salary|paycheck|income|bonus)(?: is| was| of)?$',
   '(?:got paid|earned|made|received|won|found|sold .*for|(?:paid|gave|owes?|sent) me(?: back)?)$',
 );
@@ -56,6 +58,15 @@ function isCountedPlural({ text }: Token): boolean {
   return isPlural && (isPurchasableWord(text) || findBuiltInCategory(text) === null);
 }
 
+/** "Dinner for 2" counts people, whereas "dinner for 20" is a price. */
+function isHeadCount({ value, isMoney }: NumberToken, before: readonly Token[]): boolean {
+  const isAfterBooking =
+    /\b((table|dinner|lunch|brunch|meal|room|reservation) for|between|among|party of)$/.test(
+      joinTokens(before),
+    );
+  return isAfterBooking && !isMoney && value.lte(MAX_HEAD_COUNT);
+}
+
 /** Returns whether the number between `before` and `after` counts or measures what was bought. */
 function isQuantity(
   token: NumberToken,
@@ -70,6 +81,7 @@ function isQuantity(
     const factor = before.at(-2);
     return !token.isMoney && (!isNumberToken(factor) || factor.isMoney);
   }
+  if (isHeadCount(token, before)) return true;
   if (next?.kind !== 'word') return false;
   if (isTimesSign(next)) return !token.isMoney;
   if (UNIT_WORDS.has(next.text))
@@ -83,13 +95,18 @@ function isQuantity(
   const nounPhrase = after.slice(0, fillerIndex === -1 ? 3 : Math.min(fillerIndex, 3));
   const hasLaterNumber = after.some(isNumberToken);
   if (token.value.eq(1)) return token.isSpelled || hasLaterNumber;
+  if (token.isSpelled && isSmallInteger(token) && /s$/.test(next.text)) return true;
   // "50 envelopes 14": a last number without words of its own must be the price.
   const lastTokens = after.slice(after.findIndex(isNumberToken) + 1);
   const isPricedLater = hasLaterNumber && !hasDescription(lastTokens);
   return (isSmallInteger(token) || isPricedLater) && nounPhrase.some(isCountedPlural);
 }
 
-function isUnpaid(before: readonly Token[], after: readonly Token[]): boolean {
+function isUnpaid(token: NumberToken, before: readonly Token[], after: readonly Token[]): boolean {
+  const isCardSuffix = /\b(on|with|my) (card|visa|amex|mastercard) \d{4}$/.test(
+    joinTokens([...before, token]),
+  );
+  if (isCardSuffix) return true;
   if (/^(refund|back)\b/.test(joinTokens(after))) return false;
   return NOT_PAID_BEFORE.test(joinTokens(before)) || NOT_PAID_AFTER.test(joinTokens(after));
 }
@@ -125,7 +142,7 @@ export function classifyNumbers(tokens: readonly Token[]): Token[] {
       quantity = token.value;
       return { kind: 'word', text, start, end };
     }
-    if (isUnpaid(before, after)) return { kind: 'ignored', text, start, end };
+    if (isUnpaid(token, before, after)) return { kind: 'ignored', text, start, end };
 
     const count = findLaterCount(after) ?? (isUnitPrice(before, after) ? quantity : null);
     quantity = null;

@@ -40,6 +40,10 @@ export function createNote(phrase: string, segment: Segment): string {
     const start = parts.length > 0 && linkWord ? linkWord.start : firstWord.start;
     parts.push(phrase.slice(start, words.at(-1)?.end));
   }
-  const note = parts.join(' ').replace(/\s+/g, ' ').slice(0, MAX_NOTE_LENGTH);
+  const note = parts
+    .join(' ')
+    .replace(/[\s()]+/g, ' ')
+    .trim()
+    .slice(0, MAX_NOTE_LENGTH);
   return note.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
 }

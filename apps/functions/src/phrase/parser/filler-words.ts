@@ -9,7 +9,7 @@ const FILLER_WORDS = createWordSet(`
   like log logged me my myself of off ok okay on only ordered our out over paid pay payed per
   picked please purchase purchased put quick record roughly set so some spend spent that that's
   the them they this to took total totaled totalled track uh um up us using was we we've went were
-  which with worth can could you ugh lol haha oops oh well finally now think guess maybe probably @ x × * %`);
+  which with worth can could you ugh lol haha oops oh well finally now think want may might guess maybe probably @ x × * %`);
 
 export function isFillerToken(token: Token): boolean {
   return token.kind !== 'word' || FILLER_WORDS.has(token.text);

@@ -18,7 +18,7 @@ import type { Token } from './token';
 const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const WEEKDAY =
   '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|' +
-  '(?<=(?:on|last) )(?:sat|sun))';
+  '(?<=(?:on|last) )(?:sat|sun)|(?<=\\d )(?:sat|sun)$)';
 const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
@@ -26,7 +26,7 @@ const SPELLED_ORDINAL =
   '(?:(?:(?:twenty|thirty)[ -])?(?:first|second|third|(?:four|fif|six|seven|eigh|nin)th)|' +
   '(?:ten|eleven|twelf|(?:thir|four|fif|six|seven|eigh|nine)teen|twentie|thirtie)th)';
 const ORDINAL = `(?:\\d{1,2}(?:st|nd|rd|th)|${SPELLED_ORDINAL})`;
-const DAY = `(?:${ORDINAL}|(?:3[01]|[12]\\d|0?[1-9])(?![.,]\\d| ?(?:[$€£]|dollars|bucks|euros)))`;
+const DAY = `(?:${ORDINAL}|(?:3[01]|[12]\\d|0?[1-9])(?![.,]\\d| ?(?:[$€£](?! ?\\d)|dollars|bucks|euros)))`;
 const YEAR = '(?:,? 20[2-3]\\d(?![.,]\\d))?';
 const COUNT = '(?:\\d{1,3}|an?|one|two|three|four|five|six|seven|eight|nine|ten|a couple(?: of)?)';
 const DAY_PART = '(?: (?:morning|afternoon|evening|night))?';
@@ -87,6 +87,8 @@ const DATE_PATTERNS: [string, ResolveDate][] = [
     '(?<=on )\\d\\d?/\\d\\d?|(?!1/2|24/7)\\d\\d?/\\d\\d?(?! (?:lb|kg|pound|tank|dozen))',
     resolveWithChrono,
   ],
+  // These hold a number or a weekday, but no day of purchase.
+  [`${MONTH} 20[2-3]\\d(?=.*\\d)|next (?:${WEEKDAY}|week|month)`, () => null],
   ['(?:the )?(?:day before yesterday|night before last)', resolveOffset(-2)],
   [
     `(?:yesterday|yesturday|yday|ystd|yest)${DAY_PART}|last (?:night|nite|evening)`,

@@ -17,7 +17,8 @@ const PLAN = createAlternation(
 );
 const SPENDING_VERB = /\b(bought|paid|spent|spend|purchased|ordered|cost|charged|gave|lent|sent)\b/;
 const SMALL_TALK = /\b(i|i'm|im|you|you're|we|we're|it's|my|see|meet|call)\b/;
-const REFUND = /\b(refund(ed)?|reimbursed|money back|returned|got \S+( \S+)? back)\b/;
+const REFUND =
+  /\b(refund(ed)?|reimbursed|money back|returned(?! (from|home|to))|got \S+( \S+)? back)\b/;
 
 /** Returns whether `segment` is a question, a denial or a plan, whose numbers were not spent. */
 export function isHypothetical({ tokens }: Segment): boolean {

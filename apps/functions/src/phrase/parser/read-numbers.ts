@@ -14,6 +14,7 @@ import {
 import type { NumberToken, Token } from './token';
 
 const CENT_PATTERN = /^(cents?|c|¢|pence|p)$/;
+const COUNT_PREFIX = /^(for|at|of|x|size|number|iphone)$/;
 const BANKNOTE_VALUES = new Map([
   ['fiver', 5],
   ['tenner', 10],
@@ -60,10 +61,12 @@ function readCurrencySuffix(source: NumberSource, index: number): CurrencyReadin
   return null;
 }
 
-/** Reads "1.250" as thousands unless `currency` has three minor digits, and "1,250" likewise. */
+/** Reads a mark before three digits as thousands, except in dinars and in prices like $3.459. */
 function parseNumeral(text: string, currency: CurrencyCode): Big | null {
   const isLastMarkComma = text.lastIndexOf(',') > text.lastIndexOf('.');
-  const isLastGroupThousands = /[.,]\d{3}$/.test(text) && getMinorDigits(currency) !== 3;
+  const isUnitPrice = /^(USD|GBP)$/.test(currency) && /^\d+\.\d\d[1-9]$/.test(text);
+  const isLastGroupThousands =
+    /[.,]\d{3}$/.test(text) && getMinorDigits(currency) !== 3 && !isUnitPrice;
   return parseDecimalText(text, isLastMarkComma === isLastGroupThousands ? '.' : ',');
 }
 
@@ -131,15 +134,17 @@ function readMoney(source: NumberSource, startIndex: number): MoneyReading | nul
   const infix = readCurrencySuffix(source, whole.endIndex);
   const wholeWithUnit = { value: whole.value, endIndex: infix?.endIndex ?? whole.endIndex };
   const knownCurrency = infix?.currency ?? prefix?.currency;
-  // "Lunch for 2 45" holds two numbers, so digits take cents only after a currency.
-  const canTakeCents = infix !== null || (!isNumeral && tokens[whole.endIndex]?.kind !== 'numeral');
+  // Dictation writes "twelve fifty" as "12 50", but "lunch for 2 45" holds two numbers.
+  const mayBeCount =
+    COUNT_PREFIX.test(words[startIndex - 1] ?? '') && tokens[whole.endIndex]?.kind === 'numeral';
+  const canTakeCents = knownCurrency !== undefined || !mayBeCount;
   const { value, endIndex } = canTakeCents
     ? addCents(source, wholeWithUnit, knownCurrency ?? defaultCurrency)
     : wholeWithUnit;
   const suffix = readCurrencySuffix(source, endIndex);
   const currency = suffix?.currency ?? knownCurrency ?? null;
   const hasMoneyForm = isNumeral
-    ? /\D/.test(words.slice(index, endIndex).join(''))
+    ? /\D/.test(words.slice(index, endIndex).join(' '))
     : !value.mod(1).eq(0);
   return {
     value,

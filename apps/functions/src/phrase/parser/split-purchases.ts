@@ -134,10 +134,14 @@ function joinNeighbors(first: Segment, second: Segment, next: Segment | undefine
   // `second` has no price: "20 on bread (and milk)", but "bread 3, (fish) and chips 11".
   const isListContinued = hasWordsAfterAmount(first) && !startsNewThought(second);
   const isBareAmountNext = next?.amount != null && !hasDescription(next.tokens);
-  if (isBareAmountNext) return null;
+  if (isBareAmountNext && hasDescription(first.tokens)) return null;
   const belongsToFirst =
     isListContinued || !hasDescription(first.tokens) || (!hasDescription(second.tokens) && !next);
   return belongsToFirst ? joinSegments(first, second, first.amount) : null;
+}
+
+function isGrandTotal({ tokens }: Segment): boolean {
+  return /\b(total|altogether|in all)\b/.test(joinTokens(tokens)) && !hasDescription(tokens);
 }
 
 /** Groups `tokens` by purchase. A segment without an amount is narrative or an unpriced purchase. */
@@ -145,6 +149,7 @@ export function splitPurchases(tokens: readonly Token[]): Segment[] {
   const clauses = splitClauses(tokens).flatMap(splitAtPrices);
   const segments: Segment[] = [];
   for (const [index, clause] of clauses.entries()) {
+    if (segments.length > 1 && isGrandTotal(clause)) continue;
     const previous = segments.at(-1);
     const joined = previous && joinNeighbors(previous, clause, clauses[index + 1]);
     if (joined) segments[segments.length - 1] = joined;

@@ -26,7 +26,7 @@ const TOKEN_PATTERN = new RegExp(
     // Thousands grouped by commas, apostrophes or spaces, else digits with either decimal mark.
     "(?<numeral>\\d{1,3}(?:,\\d\\d)*(?:[,']\\d{3})+(?:\\.\\d+)?(?!\\d)|" +
       '\\d{1,3}(?:\\.\\d{3})+,\\d+|\\d{1,3}(?:\\.\\d{3}){2,}|' +
-      '\\d{1,2}(?: \\d{3})+,\\d\\d|\\d{1,3}(?: 000)+(?!\\d)|' +
+      '\\d{1,2}(?: \\d{3})+,\\d\\d|\\d{1,3}(?: 000)+(?!\\d)|(?<!for )\\d \\d{3}(?![\\d\\p{L}])|' +
       '\\d+(?:\\.\\d+|,\\d\\d?(?!\\d))?|(?<![\\w.])\\.\\d\\d?)',
     '(?<separator>[,;!?\\n+]|\\.(?=\\s|$))',
     // "lunch15" and "x2" are two tokens, whereas "ps5" and "b12" are one.

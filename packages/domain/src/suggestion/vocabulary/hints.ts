@@ -14,13 +14,15 @@ export const HINTS: Vocabulary = {
   housing: `
     apartment flat house room property realty maintenance repair deposit cleaning kitchen-repair
     bathroom toilet window door garden yard`,
-  utilities: `bill phone mobile cell cellphone power energy wireless telecom trash garbage heat cable`,
+  utilities: `
+    bill phone mobile cell cellphone power energy wireless telecom trash garbage heat cable top-up
+    topup`,
   health: `
     health fitness wellness workout spa salon hair nails dr allergy teeth tooth swim swimming
     appointment pain cold flu cough headache back-pain trainer eye skin`,
   shopping: `
     shopping shop store retail outlet book watch bag ring cap tie table bed plant tool pen pencil
-    notebook paper ink tv tablet case present card frame pan pot plate gear nail top tops supplies
+    notebook paper ink tv tablet case present card frame pan pot plate gear nail supplies
     accessories accessory order online-order cup bowl seeds yarn fabric fan boot`,
   fun: `
     fun ticket game show match party club park pool fair event admission play musical gallery

@@ -60,7 +60,7 @@ export const PRODUCTS: Vocabulary = {
     airtime sim-card landline cable-bill cable-tv tv-licence tv-license strom electrical-bill
     water-sewer water-utility gas-meter gas-utility gas-company propane firewood garbage-pickup
     recycling-bill fiber fibre phone-data phone-recharge mobile-recharge prepaid-phone
-    cell-service phone-service cell-phone-bill topped-up-phone topped-up-my-phone esim roaming`,
+    cell-service phone-service cell-phone-bill topped-up-phone topped-up-my-phone esim roaming sim`,
   health: `
     doctor gp dentist dental orthodontist optician optometrist dermatologist pediatrician physio
     physiotherapy physiotherapist chiropractor osteopath acupuncture therapy therapist counseling
@@ -108,7 +108,7 @@ export const PRODUCTS: Vocabulary = {
     car-seat teddy plushie action-figure wrapping-paper greeting-card balloon decoration costume
     paperback hardcover comic manga newspaper leash dog-bed birthday-present christmas-present
     wedding-present new-bike second-hand secondhand used-bike envelope new-boots winter-boots
-    hiking-boots ankle-boots rain-boots`,
+    hiking-boots ankle-boots rain-boots new-top`,
   fun: `
     movie film cinema concert gig theater theatre opera ballet broadway comedy standup stand-up
     festival museum exhibition exhibit zoo aquarium theme-park amusement-park water-park circus
