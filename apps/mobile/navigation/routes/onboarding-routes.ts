@@ -1,1 +1,3 @@
-export const onboardingRoutes = {};
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+
+export const onboardingRoutes = { Onboarding: OnboardingScreen };
