@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { APP_URL, INBOX_URL } from '../local-stack';
+import { getTestLoginEmail, seedMissingTestLogins, TEST_LOGINS } from './seed/test-logins';
 import { runCommand } from './stack/command-error';
 import { warmUpFunction } from './stack/emulators';
 import { resolveFromRoot } from './stack/paths';
@@ -24,10 +25,18 @@ runCommand(async () => {
       onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
     },
     async () => {
-      await warmUpFunction('generatePetReply');
-      console.log(`\nTallypaw is running. Ctrl-C stops everything and keeps the data.`);
-      console.log(`  App    ${APP_URL}\n  Inbox  ${INBOX_URL}`);
+      await Promise.all([seedMissingTestLogins(), warmUpFunction('generatePetReply')]);
+      printInstructions();
       return new Promise<never>(() => undefined);
     },
   );
 });
+
+function printInstructions(): void {
+  console.log('\nTallypaw is running. Ctrl-C stops everything and keeps the data.');
+  console.log(`  App    ${APP_URL}\n  Inbox  ${INBOX_URL}`);
+  console.log('Sign in with any address or a test login. The code appears here and in the inbox.');
+  for (const [name, { description }] of Object.entries(TEST_LOGINS)) {
+    console.log(`  ${getTestLoginEmail(name).padEnd(26)}${description}`);
+  }
+}

@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+import { LOOPBACK_HOST, PORTS } from '../../dev/local-stack';
+
+/**
+ * Relays one app's connections to the emulators, so that a test can cut them as airplane mode does.
+ * Firestore's own `disableNetwork` does not stop transactions.
+ */
+export async function openEmulatorLink() {
+  const sockets = new Set<net.Socket>();
+  const servers: net.Server[] = [];
+  let isConnected = true;
+
+  function relay(client: net.Socket, targetPort: number) {
+    if (!isConnected) return void client.destroy();
+    const emulator = net.connect(targetPort, LOOPBACK_HOST);
+    for (const [source, destination] of [
+      [client, emulator],
+      [emulator, client],
+    ]) {
+      sockets.add(source);
+      source.pipe(destination);
+      source.on('error', () => destination.destroy());
+      source.on('close', () => sockets.delete(source));
+    }
+  }
+
+  async function listenFor(targetPort: number) {
+    const server = net.createServer((client) => relay(client, targetPort));
+    servers.push(server);
+    await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    return (server.address() as net.AddressInfo).port;
+  }
+
+  function setConnected(value: boolean) {
+    isConnected = value;
+    if (!isConnected) for (const socket of sockets) socket.destroy();
+  }
+
+  return {
+    ports: {
+      auth: await listenFor(PORTS.auth),
+      firestore: await listenFor(PORTS.firestore),
+      functions: await listenFor(PORTS.functions),
+    },
+    setConnected,
+    close() {
+      setConnected(false);
+      for (const server of servers) server.close();
+    },
+  };
+}
