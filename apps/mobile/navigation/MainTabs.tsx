@@ -1,20 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { PetEffects } from '@/components/pet/PetEffects';
+import { AccountEffects } from '@/components/app/AccountEffects';
+import { BudgetScreen } from '@/screens/budget/BudgetScreen';
 import { EntriesScreen } from '@/screens/entries/EntriesScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { PetScreen } from '@/screens/pet/PetScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
 import { darkColors, lightColors } from '@/theme/tokens';
 
 import { getTabOptions } from './tab-options';
 
 export const MainTabs = createBottomTabNavigator({
-  layout: ({ children }) => (
-    <>
-      {children}
-      <PetEffects />
-    </>
-  ),
+  layout: ({ children }) => <AccountEffects>{children}</AccountEffects>,
   screenOptions: ({ theme }) => ({
     headerShown: false,
     tabBarHideOnKeyboard: true,
@@ -23,6 +20,8 @@ export const MainTabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, options: getTabOptions('Home', 'home') },
     Entries: { screen: EntriesScreen, options: getTabOptions('Entries', 'entries') },
+    Reports: { screen: ReportsScreen, options: getTabOptions('Reports', 'reports') },
+    Budget: { screen: BudgetScreen, options: getTabOptions('Budget', 'budget') },
     Pet: { screen: PetScreen, options: getTabOptions('Pet', 'pet') },
   },
 });

@@ -2,6 +2,7 @@ import type { EntryDraft } from '@tallypaw/domain/documents/entry';
 import type { ImportBatch } from '@tallypaw/domain/documents/import-batch';
 import { splitIntoBatches } from '@tallypaw/domain/mutations/handler';
 import type { Mutation } from '@tallypaw/domain/mutations/mutation';
+import { mapInSlices } from '@tallypaw/domain/scheduling/map-in-slices';
 
 import type { AccountSession } from './account-session';
 import { buildEntry, dispatchLog, getDeletionMutations, type LogResult } from './entry-actions';
@@ -23,12 +24,12 @@ export async function importEntries(
 ): Promise<ImportResult> {
   session.refreshToday();
   const batchId = session.services.createId();
-  const entries = drafts
-    .map((draft) => ({
-      ...buildEntry(session, { ...draft, mode: 'import' }),
-      importBatchId: batchId,
-    }))
-    .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
+  const entries = await mapInSlices(drafts, (draft) => ({
+    ...buildEntry(session, { ...draft, mode: 'import' }),
+    importBatchId: batchId,
+  }));
+  // In date order, each mutation touches few months.
+  entries.sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
   const [firstEntry] = entries;
   const lastEntry = entries.at(-1);
   if (firstEntry === undefined || lastEntry === undefined) {
