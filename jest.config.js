@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config/getPlatformPreset');
 
 // Keeps Node's fetch, which reaches the emulators, instead of Expo's native one.
@@ -59,6 +61,8 @@ function createAppProject(displayName, platform, testMatch) {
 module.exports = {
   // A ceiling for tests that wait on the emulators on a busy machine. No test measures time.
   testTimeout: 90_000,
+  // Jest's default leaves one core free, which would halve the speed on two.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

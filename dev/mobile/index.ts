@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, type ParamListBase } from '@react-navigation/native';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { Platform } from 'react-native';
+import { LogBox, Platform } from 'react-native';
 
 import { App } from '@/App';
 import type { AppServices } from '@/lib/services/app-services';
@@ -12,7 +12,10 @@ import { createBrowserServices } from './browser-services';
 import { PetSheet } from './PetSheet';
 import { createPhoneServices } from './phone-services';
 
-const navigationRef = createNavigationContainerRef();
+const navigationRef = createNavigationContainerRef<ParamListBase>();
+
+// react-native-svg's web build passes this attribute for every rotated group.
+LogBox.ignoreLogs([/Invalid DOM property.*transform-origin/]);
 
 function createServices(): AppServices {
   if (Platform.OS !== 'web') return createPhoneServices();

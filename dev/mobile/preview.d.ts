@@ -1,4 +1,4 @@
-import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import type { NavigationContainerRefWithCurrent, ParamListBase } from '@react-navigation/native';
 
 import type { BrowserServices } from './browser-services';
 
@@ -7,7 +7,7 @@ declare global {
     /** Lets screenshot scenes, and a developer in the console, control the browser preview. */
     preview: {
       services: BrowserServices;
-      navigation: NavigationContainerRefWithCurrent<ReactNavigation.RootParamList>;
+      navigation: NavigationContainerRefWithCurrent<ParamListBase>;
     };
   }
 }

@@ -16,6 +16,8 @@ export const TOOL_ENVIRONMENT = {
   NO_UPDATE_NOTIFIER: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',
+  // The repository has its own tsconfig files, which Expo would otherwise rewrite.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
 export interface Service {

@@ -12,8 +12,6 @@ export function startMetro({ isLan = false, isInteractive = false }): ChildServi
     command: process.execPath,
     args: [EXPO_CLI_PATH, 'start', '--dev-client', hostArgument, '--port', String(PORTS.metro)],
     cwd: resolveFromRoot('dev/mobile'),
-    // The repository has its own tsconfig files, which Expo would otherwise rewrite.
-    env: { EXPO_NO_TYPESCRIPT_SETUP: '1' },
     isInteractive,
   });
 }

@@ -15,10 +15,7 @@ import { useSignInFailureMessage } from './use-sign-in-failure-message';
 
 const CODE_REFUSAL_REASONS: readonly string[] = verifySignInCodeContract.reasons;
 
-export interface SignInCodeParams {
-  email: string;
-  resendAfterSeconds: number;
-}
+export type SignInCodeParams = { email: string; resendAfterSeconds: number };
 
 interface SignInCodeViewModel {
   code: string;
