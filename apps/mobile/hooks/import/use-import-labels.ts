@@ -31,19 +31,20 @@ export function useImportLabels(): ImportLabels {
   const { formatDate, formatShortDate } = useDateFormat();
   const { formatMoney } = useMoneyFormat();
 
-  function formatRowDate(date: IsoDate): string {
-    return date.slice(0, 4) === today.slice(0, 4) ? formatShortDate(date) : formatDate(date);
-  }
+  const isThisYear = (date: IsoDate): boolean => date.slice(0, 4) === today.slice(0, 4);
 
   return {
     formatOrigin: ({ fileName }) => fileName || t('photosName'),
-    formatRowDate,
+    formatRowDate: (date) => (isThisYear(date) ? formatShortDate(date) : formatDate(date)),
     formatRowAmount: ({ amountMinor, currency, isCredit }) =>
       `${isCredit ? '+' : ''}${formatMoney(amountMinor, currency)}`,
-    formatBatchDates: ({ firstDate, lastDate }) =>
-      firstDate === lastDate
-        ? formatRowDate(firstDate)
-        : t('dateRange', { start: formatRowDate(firstDate), end: formatRowDate(lastDate) }),
+    formatBatchDates: ({ firstDate, lastDate }) => {
+      const formatBound =
+        isThisYear(firstDate) && isThisYear(lastDate) ? formatShortDate : formatDate;
+      return firstDate === lastDate
+        ? formatBound(firstDate)
+        : t('dateRange', { start: formatBound(firstDate), end: formatBound(lastDate) });
+    },
     formatFileError: (error) =>
       t(`fileError.${error instanceof StatementError ? error.code : 'unreadable'}`, IMPORT_LIMITS),
   };

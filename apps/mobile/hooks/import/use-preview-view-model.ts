@@ -8,7 +8,7 @@ import {
   type PreviewRow,
 } from '@tallypaw/domain/statement/import-preview';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useAccountSession } from '@/hooks/account/use-account';
 import { useLogEntries } from '@/hooks/pet/use-log-entries';
@@ -61,6 +61,9 @@ export function usePreviewViewModel(
   const [categoryEdit, setCategoryEdit] = useState<PreviewViewModel['categoryEdit']>(null);
   const [savedCount, setSavedCount] = useState(0);
 
+  // `saving.isPending` changes only in a later task, which a double tap can precede.
+  const isSaveLocked = useRef(false);
+
   const saving = useMutation({
     mutationFn: () =>
       importEntries(
@@ -79,6 +82,16 @@ export function usePreviewViewModel(
       setRows(await uncheckSavedRows(rows, (range) => session.loadEntries(range)));
     },
   });
+
+  function startImport(): void {
+    if (isSaveLocked.current) return;
+    isSaveLocked.current = true;
+    saving.mutate(undefined, {
+      onError: () => {
+        isSaveLocked.current = false;
+      },
+    });
+  }
 
   usePreventRemove(true, async () => {
     if (saving.isPending) return;
@@ -115,6 +128,6 @@ export function usePreviewViewModel(
     setIsPrivate,
     savedCount: saving.isPending ? savedCount : null,
     hasFailed: saving.isError,
-    startImport: () => saving.mutate(),
+    startImport,
   };
 }

@@ -45,7 +45,7 @@ export function DoneStep({ result: { batch, entry }, onUndone }: DoneStepProps):
       <ListSection>
         <ListRow
           title={t('done.heading', { count: batch.rowCount })}
-          subtitle={`${formatOrigin(batch)} · ${formatBatchDates(batch)}`}
+          subtitle={`${formatOrigin(batch)}\n${formatBatchDates(batch)}`}
           icon="checkCircle"
           iconColor={accents.green}
         />

@@ -74,13 +74,15 @@ export function MappingStep({ statement, onMapped, onBack }: MappingStepProps): 
           />
         </ListSection>
       )}
-      <CurrencyFields
-        currency={mapping.currency}
-        onCurrencyChange={(currency) => changeMapping({ currency })}
-        rateInputs={viewModel.rateInputs}
-        onRateChange={viewModel.changeRateInput}
-        getRateError={viewModel.getRateError}
-      />
+      {reading && (
+        <CurrencyFields
+          currency={mapping.currency}
+          onCurrencyChange={(currency) => changeMapping({ currency })}
+          rateInputs={viewModel.rateInputs}
+          onRateChange={viewModel.changeRateInput}
+          getRateError={viewModel.getRateError}
+        />
+      )}
       {isCsv && <ColumnFields {...fieldProps} />}
       <FormatFields {...fieldProps} />
     </Screen>

@@ -1,4 +1,5 @@
 import { readStatementPhotoContract } from '@tallypaw/domain/recognition/recognition-contracts';
+import type { StatementPage } from '@tallypaw/domain/statement/photo-table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +22,7 @@ export function PhotosStep(props: PhotosStepProps): ReactElement {
 
   if (viewModel.isCapturing) {
     return (
-      <PhotoCapture
+      <PhotoCapture<StatementPage & { status: 'read' }>
         subject="statement"
         readPhoto={(request) => functions.call(readStatementPhotoContract, request)}
         onRead={viewModel.addPage}

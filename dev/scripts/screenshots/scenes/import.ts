@@ -68,6 +68,16 @@ async function importFile(app: AppDriver, lines = STATEMENT_LINES): Promise<void
   await app.waitForText(/entr(y|ies) imported/);
 }
 
+/** Lets `writeCount` more writes through and leaves later ones pending. */
+async function stallStorage(app: AppDriver, writeCount: number): Promise<void> {
+  await app.page.evaluate((allowedCount) => {
+    const { storage } = window.preview.services;
+    const multiSet = storage.multiSet.bind(storage);
+    let remainingCount = allowedCount;
+    storage.multiSet = (pairs) => (remainingCount-- > 0 ? multiSet(pairs) : new Promise(() => {}));
+  }, writeCount);
+}
+
 async function addPage(
   app: AppDriver,
   control: string | RegExp,
@@ -154,8 +164,24 @@ const importScenes: Scene[] = [
     prepare: async (app) => {
       await openPreview(app, LARGE_STATEMENT_LINES);
       await app.setOffline();
+      await stallStorage(app, 5);
       await app.press(/^Import [\d,]+ entr/);
+      await app.waitForText('Importing…');
     },
+  },
+  {
+    name: 'import-done-offline',
+    prepare: async (app) => {
+      await openPreview(app, LARGE_STATEMENT_LINES);
+      await app.setOffline();
+      await app.press(/^Import [\d,]+ entr/);
+      await app.waitForText(/entries imported/);
+    },
+  },
+  {
+    name: 'import-preview-money-in',
+    prepare: (app) =>
+      openPreview(app, [HEADER, ...STATEMENT_LINES.slice(-3), 'Closing balance,,310.00']),
   },
   { name: 'import-done', prepare: (app) => importFile(app) },
   { name: 'import-pages', prepare: openPages },
