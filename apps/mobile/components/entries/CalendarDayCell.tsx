@@ -12,6 +12,7 @@ import { useMoneyFormat } from '@/hooks/ui/use-money-format';
 import { radii, sizes, withOpacity } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+const MAX_AMOUNT_TEXT_LENGTH = 5;
 const OPACITY_PER_SPEND_LEVEL = 0.09;
 
 interface CalendarDayCellProps {
@@ -37,7 +38,7 @@ export function CalendarDayCell({
   const { t } = useTranslation('entries');
   const { colors } = useTheme();
   const { formatDate } = useDateFormat();
-  const { formatMoney, decimalMark } = useMoneyFormat();
+  const { formatMoney, formatWholeMoney, decimalMark } = useMoneyFormat();
 
   function describeTotal(): { label: string; text: string } {
     const dateText = formatDate(date);
@@ -48,10 +49,15 @@ export function CalendarDayCell({
       const label = t('calendar.unconvertedDay', { date: dateText });
       return { label, text: t('calendar.unconverted') };
     }
+    const wholeAmount = formatWholeMoney(totalMinor, currency);
     const { value, magnitude } = getCompactAmount(totalMinor, currency);
+    const compactValue = String(value).replace('.', decimalMark);
     return {
       label: t('calendar.day', { date: dateText, amount: formatMoney(totalMinor, currency) }),
-      text: t(`calendar.compact.${magnitude}`, { value: String(value).replace('.', decimalMark) }),
+      text:
+        wholeAmount.length <= MAX_AMOUNT_TEXT_LENGTH
+          ? wholeAmount
+          : t(`calendar.compact.${magnitude}`, { value: compactValue }),
     };
   }
 

@@ -66,19 +66,21 @@ export function EntryList({
       const { date, totalMinor } = row.day;
       const total =
         totalMinor === null ? undefined : formatMoney(totalMinor, profile.defaultCurrency);
-      return <SectionHeader title={formatDay(date, today)} detail={total} />;
+      return (
+        <View style={styles.dayHeader}>
+          <SectionHeader title={formatDay(date, today)} detail={total} />
+        </View>
+      );
     }
     const { entry } = row.match;
     return (
-      <View style={row.index === row.matchCount - 1 && styles.lastRow}>
-        <EntryRow
-          entry={entry}
-          category={categories.find(({ id }) => id === entry.categoryId)}
-          detail={describeMatch(row.match)}
-          position={getRowPosition(row.index, row.matchCount)}
-          onPress={() => openEntry(entry)}
-        />
-      </View>
+      <EntryRow
+        entry={entry}
+        category={categories.find(({ id }) => id === entry.categoryId)}
+        detail={describeMatch(row.match)}
+        position={getRowPosition(row.index, row.matchCount)}
+        onPress={() => openEntry(entry)}
+      />
     );
   }
 
@@ -107,6 +109,6 @@ export function EntryList({
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingBottom: sizes.floatingClearance },
-  header: { gap: spacing.md, paddingVertical: spacing.xs },
-  lastRow: { paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
+  dayHeader: { paddingTop: spacing.md },
 });

@@ -1,7 +1,9 @@
 import { getMonthOf } from '@tallypaw/domain/calendar/dates';
+import { sumByOwner } from '@tallypaw/domain/entries/search-entries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberTotals } from '@/components/reports/MemberTotals';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -12,7 +14,6 @@ import { useDateFormat } from '@/hooks/ui/use-date-format';
 import { EntryList } from './EntryList';
 import { ListingNotices } from './ListingNotices';
 import { ListingSummary } from './ListingSummary';
-import { MemberTotals } from './MemberTotals';
 
 interface HistoryViewProps {
   criteria: EntryCriteria;
@@ -31,12 +32,8 @@ export function HistoryView({ criteria, onClearSearch }: HistoryViewProps): Reac
     const [latestDay] = result?.days ?? [];
     if (criteria.scope === 'mine' || result === null || latestDay === undefined) return null;
     const month = getMonthOf(latestDay.date);
-    return (
-      <MemberTotals
-        title={t('members.titleInMonth', { month: formatMonthName(month) })}
-        days={result.days.filter(({ date }) => getMonthOf(date) === month)}
-      />
-    );
+    const days = result.days.filter(({ date }) => getMonthOf(date) === month);
+    return <MemberTotals totals={sumByOwner(days)} detail={formatMonthName(month)} />;
   }
 
   function renderFooter(): ReactElement | null {

@@ -1,11 +1,12 @@
+import { sumByOwner } from '@tallypaw/domain/entries/search-entries';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberTotals } from '@/components/reports/MemberTotals';
 import { useProfile } from '@/hooks/account/use-account';
 import type { ListingResult } from '@/hooks/entries/use-entry-listing';
 import { useMoneyFormat } from '@/hooks/ui/use-money-format';
 
-import { MemberTotals } from './MemberTotals';
 import { TotalCard } from './TotalCard';
 
 interface ListingSummaryProps {
@@ -33,9 +34,7 @@ export function ListingSummary({
         detail={t('entryCount', { count: result.entryCount })}
         leading={leading}
       />
-      {result.criteria.scope === 'household' && (
-        <MemberTotals title={t('members.title')} days={result.days} />
-      )}
+      {result.criteria.scope === 'household' && <MemberTotals totals={sumByOwner(result.days)} />}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { getLatestEntryDate } from '@tallypaw/domain/documents/entry';
 import { getSpendLevel, listCalendarWeeks } from '@tallypaw/domain/entries/calendar-grid';
 import type { EntryDay } from '@tallypaw/domain/entries/search-entries';
 import type { CurrencyCode } from '@tallypaw/domain/money/currency';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,6 +30,8 @@ interface SpendCalendarProps {
   currency: CurrencyCode;
   onSelectDate: (date: IsoDate) => void;
   onSelectMonth: (month: YearMonth) => void;
+  /** Drawn under the weeks. */
+  children: ReactNode;
 }
 
 export function SpendCalendar({
@@ -39,6 +41,7 @@ export function SpendCalendar({
   currency,
   onSelectDate,
   onSelectMonth,
+  children,
 }: SpendCalendarProps): ReactElement {
   const { formatWeekday } = useDateFormat();
   const { firstWeekday } = useServices().locale;
@@ -90,6 +93,7 @@ export function SpendCalendar({
           )}
         </View>
       ))}
+      {children}
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EntryFacts } from '@/components/entries/EntryFacts';
 import { EntryHeadline } from '@/components/entries/EntryHeadline';
 import { ReplyCard } from '@/components/entries/ReplyCard';
+import { ReceiptImage } from '@/components/receipt/ReceiptImage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -34,6 +35,7 @@ export function EntryDetailScreen({ route }: StaticScreenProps<{ entryId: string
           />
           {reply && <ReplyCard reply={reply} />}
           <EntryFacts entry={entry} categories={categories} />
+          {entry.receiptKey !== null && <ReceiptImage receiptKey={entry.receiptKey} />}
           <Button
             variant="secondary"
             icon="repeat"

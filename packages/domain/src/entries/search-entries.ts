@@ -2,6 +2,7 @@ import type { IsoDate } from '../calendar/dates';
 import type { Entry } from '../documents/entry';
 import type { ConversionTarget } from '../money/conversion';
 import type { CurrencyCode } from '../money/currency';
+import type { MemberTotal } from '../reports/member-totals';
 import { mapInSlices } from '../scheduling/map-in-slices';
 import { getEntrySpend, splitByCategory } from '../spending/summarize-spending';
 import { matchesFilter, type EntryFilter } from './entry-filter';
@@ -91,12 +92,14 @@ export async function searchEntries(
 }
 
 /** Returns what each owner paid over `days`, largest first. */
-export function sumByOwner(days: readonly EntryDay[]): { ownerId: string; totalMinor: number }[] {
-  const totals = new Map<string, number>();
+export function sumByOwner(days: readonly EntryDay[]): MemberTotal[] {
+  const totals = new Map<string, MemberTotal>();
   for (const { entry, spendMinor } of days.flatMap((day) => day.matches)) {
-    totals.set(entry.ownerId, (totals.get(entry.ownerId) ?? 0) + (spendMinor ?? 0));
+    const { ownerId } = entry;
+    const total = totals.get(ownerId) ?? { ownerId, totalMinor: 0, entryCount: 0 };
+    total.totalMinor += spendMinor ?? 0;
+    total.entryCount += 1;
+    totals.set(ownerId, total);
   }
-  return [...totals]
-    .map(([ownerId, totalMinor]) => ({ ownerId, totalMinor }))
-    .sort((left, right) => right.totalMinor - left.totalMinor);
+  return [...totals.values()].sort((left, right) => right.totalMinor - left.totalMinor);
 }
