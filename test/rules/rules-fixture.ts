@@ -6,7 +6,7 @@ import { DEFAULT_CATEGORIES } from '@tallypaw/domain/documents/category';
 import { doc, setDoc, setLogLevel, type Firestore } from 'firebase/firestore';
 
 import { LOOPBACK_HOST, PORTS } from '../../dev/local-stack';
-import { buildPet, buildProfile } from '../support/build-account';
+import { buildPet, buildProfile } from '../../dev/scripts/seed/build-account';
 import { buildBudget, buildEntry, buildRecurringRule } from '../support/build-documents';
 
 export const ACTORS = ['owner', 'member', 'former', 'stranger', 'signedOut'] as const;

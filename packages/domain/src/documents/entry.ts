@@ -29,7 +29,7 @@ const entryItemSchema = z.object({
 });
 export type EntryItem = z.infer<typeof entryItemSchema>;
 
-export const entrySchema = z.object({
+const entryFieldsSchema = z.object({
   id: documentIdSchema,
   ownerId: z.string().min(1),
   amountMinor: amountMinorSchema,
@@ -65,6 +65,9 @@ export const entrySchema = z.object({
   /** Every month that `date` has been in, the current one last. */
   months: z.array(yearMonthSchema).min(1),
 });
+
+/** Compiled, because every entry is validated each time its month is loaded. */
+export const entrySchema = z.compile(entryFieldsSchema);
 export type Entry = z.infer<typeof entrySchema>;
 
 /** The fields that the owner can edit. */

@@ -1,4 +1,4 @@
-import { buildPet, buildProfile } from '../../../../test/support/build-account';
+import { buildPet, buildProfile } from '../../../../dev/scripts/seed/build-account';
 import { buildEntry } from '../../../../test/support/build-documents';
 import { setTimeZoneForTest } from '../../../../test/support/time-zone';
 import { formatIsoDate, shiftDate } from '../calendar/dates';

@@ -1,4 +1,4 @@
-import { buildPet } from '../../../../test/support/build-account';
+import { buildPet } from '../../../../dev/scripts/seed/build-account';
 import { buildEntry, USD_TARGET } from '../../../../test/support/build-documents';
 import { DEFAULT_CATEGORIES } from '../documents/category';
 import { chooseForm, getEssentialsShare } from './evolution';

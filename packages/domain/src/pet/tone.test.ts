@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../../test/support/build-account';
+import { buildProfile } from '../../../../dev/scripts/seed/build-account';
 import {
   buildBudget,
   buildEntriesByMonth,
