@@ -1,7 +1,10 @@
 /** @type {import('knip').KnipConfig} */
 module.exports = {
-  // The Firebase CLI is a prerequisite on PATH, not a dependency.
-  ignoreBinaries: ['firebase'],
+  // A system package that .ci/run installs.
+  ignoreBinaries: ['espeak-ng'],
+  // Dev tooling and tests use the dependencies of the workspaces that they exercise, so that each
+  // version is pinned in one manifest only.
+  ignoreIssues: { '{dev,test}/**': ['unlisted'], 'jest.config.js': ['unlisted'] },
   workspaces: {
     '.': {
       entry: [
@@ -11,14 +14,19 @@ module.exports = {
       ],
       project: ['dev/*.ts', 'dev/scripts/**', 'test/**'],
     },
-    'apps/functions': { entry: ['src/index.ts', '**/*.test.ts'], includeEntryExports: true },
+    'apps/functions': { entry: ['**/*.test.ts'], includeEntryExports: true },
     'apps/mobile': {
       entry: ['app.config.ts', 'plugins/*.js', '**/*.{ios,android}.tsx', '**/*.test.{ts,tsx}'],
       // app.config.ts throws without a deployment's settings, so knip reads the static part.
       expo: { config: ['app.json'] },
     },
     'packages/domain': { entry: ['**/*.test.ts'], includeEntryExports: true },
-    'dev/functions': { entry: ['src/index.ts', '**/*.test.ts'] },
-    'dev/mobile': {},
+    'dev/functions': {
+      entry: ['src/index.ts'],
+      // The Firebase CLI looks for it in the manifest of the directory that it serves.
+      ignoreDependencies: ['firebase-functions'],
+    },
+    // It is imported through the `@/` alias, and lets autolinking find the app's native modules.
+    'dev/mobile': { ignoreDependencies: ['@tallypaw/mobile'] },
   },
 };

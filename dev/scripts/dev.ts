@@ -14,7 +14,6 @@ runCommand(async () => {
       'reload-delay': { type: 'string', default: '0.5' },
     },
   });
-  console.log('Starting the emulators, the mail inbox and Metro. Logs are in .cache/logs.');
 
   return runWithStack(
     {

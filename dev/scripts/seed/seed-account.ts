@@ -9,7 +9,7 @@ import {
   type DocumentWrite,
 } from '@tallypaw/domain/documents/collections';
 import type { Pet } from '@tallypaw/domain/documents/pet';
-import { createProfile, type Profile } from '@tallypaw/domain/documents/profile';
+import type { Profile } from '@tallypaw/domain/documents/profile';
 import {
   createAccount,
   readAccount,
@@ -19,6 +19,7 @@ import { buildNewPet } from '@tallypaw/functions/pet/new-pet';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { buildProfile } from './build-account';
 import { getEmulatorAdminApp } from './emulator-admin';
 
 export interface SeededUser {
@@ -69,14 +70,7 @@ export async function seedAccount(seed: AccountSeed = {}): Promise<SeededAccount
       createdAt,
     });
     const pet = { ...newPet, ...seed.pet };
-    const profile = createProfile({
-      ownerId: user.uid,
-      defaultCurrency: 'USD',
-      reminderTime: null,
-      isAiEnabled: true,
-      activePetId: pet.id,
-      createdAt,
-    });
+    const profile = buildProfile({ ownerId: user.uid, activePetId: pet.id, createdAt });
     writeAccount(transaction, createAccount(firestore, profile), {
       profileChanges: seed.profile,
       writes: listWrites({

@@ -25,8 +25,8 @@ export interface Service {
 }
 
 export interface ChildService extends Service {
-  /** Resolves when the process has ended, for whatever reason. */
-  exited: Promise<unknown>;
+  /** Resolves to the exit code when the process has ended, for whatever reason. */
+  exited: Promise<number>;
   waitUntilReady(isReady: () => Promise<boolean>): Promise<void>;
 }
 
@@ -55,7 +55,7 @@ export function startChildService(options: ChildServiceOptions): ChildService {
     // Its own process group keeps Ctrl-C from reaching it: a second SIGINT aborts a data export.
     detached: !isInteractive,
   });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'exit').then(() => child.exitCode ?? 1);
   const hasExited = (): boolean => child.exitCode !== null || child.signalCode !== null;
 
   return {

@@ -34,6 +34,7 @@ export async function runWithStack(
   }
   requireEmulatorTools();
   await requireFreePorts(PORTS);
+  console.log('Starting the emulators, the mail inbox and Metro. Logs are in .cache/logs.');
 
   const services: Service[] = [];
   const interrupted = new Promise<number>((resolve) => {
@@ -54,7 +55,8 @@ export async function runWithStack(
     return Promise.race([
       task(),
       reportExit('The emulators', emulators),
-      reportExit('Metro', metro),
+      // With the terminal, Metro reads Ctrl-C as a key press and exits by itself.
+      reportExit('Metro', metro, options.isInteractive),
     ]);
   }
 
@@ -65,8 +67,12 @@ export async function runWithStack(
   }
 }
 
-async function reportExit(name: string, service: ChildService): Promise<number> {
-  await service.exited;
+async function reportExit(
+  name: string,
+  service: ChildService,
+  isExpected = false,
+): Promise<number> {
+  const exitCode = await service.exited;
   console.log(`${name} stopped.`);
-  return 1;
+  return isExpected ? exitCode : 1;
 }

@@ -1,19 +1,18 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 30_000 });
 
-// A query's five-minute cache timer must not keep the test process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => {
-    const timer = setTimeout(callback, delayMs);
-    return typeof timer === 'object' ? timer.unref() : timer;
+// Query's cache, and Firebase Auth after a failed request, leave long timers running. They must not
+// keep the test process alive.
+const LONG_TIMER_MS = 30_000;
+const nodeSetTimeout = setTimeout;
+Object.assign(globalThis, {
+  setTimeout(callback: () => void, delayMs = 0, ...args: unknown[]) {
+    const timer = nodeSetTimeout(callback, delayMs, ...args);
+    return delayMs >= LONG_TIMER_MS ? timer.unref() : timer;
   },
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: (timer) => clearInterval(timer),
 });
 
 jest.mock(

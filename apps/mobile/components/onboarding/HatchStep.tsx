@@ -3,11 +3,10 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AnimatedPet } from '@/components/pet/AnimatedPet';
 import { Confetti } from '@/components/pet/Confetti';
 import { PetNameField } from '@/components/pet/PetNameField';
 import { PetScene } from '@/components/pet/PetScene';
-import { SpeechBubble } from '@/components/pet/SpeechBubble';
+import { PetStage } from '@/components/pet/PetStage';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsKeyboardVisible } from '@/hooks/ui/use-is-keyboard-visible';
@@ -23,7 +22,7 @@ interface HatchStepProps {
   onContinue: () => void;
 }
 
-const PET_SIZE = 200;
+const PET_SIZE = 230;
 
 export function HatchStep({ isHatched, nameControl, onContinue }: HatchStepProps): ReactElement {
   const { t } = useTranslation('onboarding');
@@ -48,11 +47,13 @@ export function HatchStep({ isHatched, nameControl, onContinue }: HatchStepProps
     <>
       <StepTitle>{t('hatch.nameTitle')}</StepTitle>
       {!isKeyboardVisible && (
-        <PetScene style={styles.scene}>
-          <SpeechBubble text={t('hatch.greeting')} />
-          <AnimatedPet formId="hatchling" size={PET_SIZE} mood="praise" hopKey="hatched" />
+        <PetStage
+          pet={{ formId: 'hatchling', size: PET_SIZE, mood: 'praise', hopKey: 'hatched' }}
+          speech={t('hatch.greeting')}
+          style={styles.scene}
+        >
           <Confetti />
-        </PetScene>
+        </PetStage>
       )}
       <PetNameField control={nameControl} onSubmitEditing={() => onContinue()} />
     </>

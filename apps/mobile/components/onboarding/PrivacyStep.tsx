@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PetStage } from '@/components/pet/PetStage';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
@@ -51,8 +52,11 @@ export function PrivacyStep({
         />
         <FieldError message={isConsentMissing ? t('privacy.required') : undefined} />
       </ListSection>
+      <PetStage pet={{ formId: 'hatchling', size: 150 }} speech={t('privacy.speech')} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ message: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+});

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { PetStage } from '@/components/pet/PetStage';
 import { CodeField } from '@/components/sign-in/CodeField';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -68,11 +69,13 @@ export function SignInCodeScreen({ route }: StaticScreenProps<SignInCodeParams>)
           onPress={viewModel.resendCode}
         />
       )}
+      <PetStage pet={{ formId: 'a2', size: 150 }} speech={t('code.speech')} style={styles.scene} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   explanation: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+  scene: { marginTop: 'auto' },
   timer: { minHeight: sizes.touchTarget, paddingVertical: spacing.md },
 });

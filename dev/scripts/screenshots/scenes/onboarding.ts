@@ -9,7 +9,7 @@ const newUserScenes: Scene[] = [
     name: 'onboarding-routine',
     async prepare(app) {
       await openOnboardingStep(app, 3);
-      await app.press('Daily reminder');
+      await app.press('Remind me every day');
     },
   },
   { name: 'onboarding-privacy', prepare: (app) => openOnboardingStep(app, 4) },

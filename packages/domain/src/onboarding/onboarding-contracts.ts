@@ -4,7 +4,7 @@ import { defineContract } from '../callable/contract';
 import { personalitySchema, petNameSchema } from '../documents/pet';
 import { profileSettingsSchema } from '../documents/profile';
 
-export const onboardingChoicesSchema = profileSettingsSchema
+const onboardingChoicesSchema = profileSettingsSchema
   .pick({ defaultCurrency: true, reminderTime: true, isAiEnabled: true })
   .extend({ petName: petNameSchema, personality: personalitySchema });
 

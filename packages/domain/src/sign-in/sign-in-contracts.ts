@@ -6,7 +6,7 @@ export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 /** Lower case, so that the same address reaches the same account however it is typed. */
-export const emailAddressSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+const emailAddressSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 export const requestSignInCodeContract = defineContract({
   name: 'requestSignInCode',
