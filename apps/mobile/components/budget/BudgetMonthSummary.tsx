@@ -49,6 +49,7 @@ export function BudgetMonthSummary({ overview, currency }: BudgetMonthSummaryPro
 
   const allowance = formatMoney(progress.dailyAllowanceMinor, currency, 'unlessZero');
   const due = formatMoney(progress.dueMinor, currency, 'unlessZero');
+  const allowanceKey = progress.dueMinor > 0 ? 'allowanceAfterBills' : 'allowance';
   return (
     <>
       <BudgetSummary
@@ -61,7 +62,7 @@ export function BudgetMonthSummary({ overview, currency }: BudgetMonthSummaryPro
       <View style={styles.explanation}>
         <RowSeparator inset={0} />
         <AppText variant="secondary">
-          {t(progress.dueMinor > 0 ? 'allowanceAfterBills' : 'allowance', {
+          {t(isOver ? 'noAllowance' : allowanceKey, {
             spentText,
             allowance,
             due,

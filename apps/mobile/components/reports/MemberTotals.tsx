@@ -23,16 +23,24 @@ export function MemberTotals({ totals, detail }: MemberTotalsProps): ReactElemen
 
   return (
     <ListSection title={t('whoPaid')} detail={detail}>
-      {totals.map(({ ownerId, totalMinor, entryCount }) => (
-        <ListRow
-          key={ownerId}
-          icon="person"
-          title={getMemberName(ownerId)}
-          subtitle={t('entryCount', { count: entryCount })}
-          value={formatMoney(totalMinor, defaultCurrency)}
-          valueColor="text"
-        />
-      ))}
+      {totals.map(({ ownerId, totalMinor, entryCount }) => {
+        const texts = {
+          title: getMemberName(ownerId),
+          subtitle: t('entryCount', { count: entryCount }),
+          value: formatMoney(totalMinor, defaultCurrency),
+        };
+        const label = Object.values(texts).join(', ');
+        return (
+          <ListRow
+            key={ownerId}
+            {...texts}
+            icon="person"
+            valueColor="text"
+            accessible
+            aria-label={label}
+          />
+        );
+      })}
     </ListSection>
   );
 }

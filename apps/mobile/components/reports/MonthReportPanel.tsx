@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MissingRatePrompt } from '@/components/currency/MissingRatePrompt';
-import { Card } from '@/components/ui/Card';
 import { MonthStepper } from '@/components/ui/MonthStepper';
 import { useMonthReportViewModel } from '@/hooks/reports/use-month-report-view-model';
 import type { MonthSelection } from '@/hooks/reports/use-selected-month';
@@ -16,6 +15,7 @@ import { ComparisonTag } from './ComparisonTag';
 import { LedgerFallback } from './LedgerFallback';
 import { MemberTotals } from './MemberTotals';
 import { NoEntriesState } from './NoEntriesState';
+import { PeriodCard } from './PeriodCard';
 import { SpendingDonut } from './SpendingDonut';
 
 interface MonthReportPanelProps {
@@ -36,8 +36,9 @@ export function MonthReportPanel({ scope, selection }: MonthReportPanelProps): R
   return (
     <>
       {report && <MissingRatePrompt currencies={report.missingCurrencies} />}
-      <Card style={!hasEntries && styles.stepperOnly}>
-        <MonthStepper value={month} onChange={setMonth} maximumMonth={currentMonth} />
+      <PeriodCard
+        stepper={<MonthStepper value={month} onChange={setMonth} maximumMonth={currentMonth} />}
+      >
         {hasEntries && (
           <View style={styles.chart}>
             <SpendingDonut
@@ -49,7 +50,7 @@ export function MonthReportPanel({ scope, selection }: MonthReportPanelProps): R
             {report.comparison && <ComparisonTag comparison={report.comparison} />}
           </View>
         )}
-      </Card>
+      </PeriodCard>
       <LedgerFallback status={source.status} onRetry={source.ledger.retry} />
       {hasEntries && <MemberTotals totals={source.getMemberTotals(month)} />}
       {hasEntries && <CategoryBreakdown report={report} source={source} />}
@@ -61,6 +62,5 @@ export function MonthReportPanel({ scope, selection }: MonthReportPanelProps): R
 }
 
 const styles = StyleSheet.create({
-  stepperOnly: { paddingBottom: spacing.sm },
   chart: { alignItems: 'center', gap: spacing.md },
 });

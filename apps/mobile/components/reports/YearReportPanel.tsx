@@ -1,17 +1,15 @@
 import type { LedgerScope } from '@tallypaw/domain/spending/ledger';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MissingRatePrompt } from '@/components/currency/MissingRatePrompt';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { PeriodStepper } from '@/components/ui/PeriodStepper';
 import { StatRow } from '@/components/ui/StatRow';
 import { useYearReportViewModel } from '@/hooks/reports/use-year-report-view-model';
 import { useDateFormat } from '@/hooks/ui/use-date-format';
 import { useMoneyFormat } from '@/hooks/ui/use-money-format';
-import { spacing } from '@/theme/tokens';
 
 import { BarChart } from './BarChart';
 import { CategoryBreakdown } from './CategoryBreakdown';
@@ -19,6 +17,7 @@ import { HeadlineAmount } from './HeadlineAmount';
 import { LedgerFallback } from './LedgerFallback';
 import { MemberTotals } from './MemberTotals';
 import { NoEntriesState } from './NoEntriesState';
+import { PeriodCard } from './PeriodCard';
 
 export function YearReportPanel({ scope }: { scope: LedgerScope }): ReactElement {
   const { t } = useTranslation('reports');
@@ -32,14 +31,17 @@ export function YearReportPanel({ scope }: { scope: LedgerScope }): ReactElement
   return (
     <>
       {reports && <MissingRatePrompt currencies={reports.year.missingCurrencies} />}
-      <Card style={!hasEntries && styles.stepperOnly}>
-        <PeriodStepper
-          title={title}
-          previousLabel={t('year.previous')}
-          nextLabel={t('year.next')}
-          onPrevious={showEarlierYear}
-          onNext={showLaterYear}
-        />
+      <PeriodCard
+        stepper={
+          <PeriodStepper
+            title={title}
+            previousLabel={t('year.previous')}
+            nextLabel={t('year.next')}
+            onPrevious={showEarlierYear}
+            onNext={showLaterYear}
+          />
+        }
+      >
         {hasEntries && (
           <View>
             <AppText variant="secondary">{formatMonth(reports.month.month)}</AppText>
@@ -65,7 +67,7 @@ export function YearReportPanel({ scope }: { scope: LedgerScope }): ReactElement
             />
           </View>
         )}
-      </Card>
+      </PeriodCard>
       <LedgerFallback status={source.status} onRetry={source.ledger.retry} />
       {hasEntries && (
         <>
@@ -107,7 +109,3 @@ export function YearReportPanel({ scope }: { scope: LedgerScope }): ReactElement
 function getMonthInitial(monthName: string): string {
   return (/\d+/.exec(monthName)?.[0] ?? monthName.charAt(0)).toUpperCase();
 }
-
-const styles = StyleSheet.create({
-  stepperOnly: { paddingBottom: spacing.sm },
-});

@@ -57,13 +57,14 @@ export function useModelBudgetViewModel(): ModelBudgetViewModel {
     resetOptions: { keepDirtyValues: true },
   });
 
+  /** The answers only prefill this form and AI build, so a failure to store them is not shown. */
+  function storeDemographics({ ageBand, householdType }: ModelFormFields): void {
+    const changes = { ageBand, householdType };
+    session.dispatch({ type: 'updateSettings', changes }).catch(() => {});
+  }
+
   function requestModel(fields: ModelFormFields): void {
-    const { ageBand, householdType } = fields;
-    call.mutate({ ...fields, today, currency });
-    // The answers only prefill this form and AI build, so a failure to store them is not shown.
-    session
-      .dispatch({ type: 'updateSettings', changes: { ageBand, householdType } })
-      .catch(console.warn);
+    call.mutate({ ...fields, today, currency }, { onSuccess: () => storeDemographics(fields) });
   }
 
   return {

@@ -26,10 +26,10 @@ import { useCategoryLookup } from '@/hooks/reports/use-category-lookup';
 
 import { useShareExport } from './use-share-export';
 
-export interface ExportParams {
+export type ExportParams = {
   scope?: LedgerScope;
   range?: DateRange;
-}
+};
 
 interface ExportViewModel {
   scope: LedgerScope;

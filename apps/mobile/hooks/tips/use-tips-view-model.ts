@@ -40,7 +40,11 @@ export function useTipsViewModel(): TipsViewModel {
 
   const report = call.data ?? storedReport;
   const reason = call.error?.reason;
-  const isQuotaCurrent = !isPremium && report !== undefined && report.date >= today;
+  const needsPremium = reason === 'premium-required' && !isPremium;
+  const reportedRefreshCount =
+    !isPremium && report !== undefined && report.date >= today
+      ? report.remainingRefreshCount
+      : null;
 
   async function refreshTips(): Promise<void> {
     const newReport = await call.mutateAsync({ requestId, today, locale: locale.languageTag });
@@ -53,8 +57,8 @@ export function useTipsViewModel(): TipsViewModel {
     report,
     hasTooLittleData:
       history.status === 'ready' && !hasEnoughData({ entries: history.entries, today }),
-    remainingRefreshCount: isQuotaCurrent ? report.remainingRefreshCount : null,
-    needsPremium: reason === 'premium-required' && !isPremium,
+    remainingRefreshCount: needsPremium ? 0 : reportedRefreshCount,
+    needsPremium,
     isRefreshing: call.isPending,
     failureReason: reason === 'premium-required' ? undefined : reason,
     // A failed call is shown through `call.error`, and a failed write only loses the offline copy.

@@ -10,9 +10,9 @@ import { ScopeSwitch } from '@/components/household/ScopeSwitch';
 import { CategoryAmountRow } from '@/components/reports/CategoryAmountRow';
 import { LedgerFallback } from '@/components/reports/LedgerFallback';
 import { MemberTotals } from '@/components/reports/MemberTotals';
+import { PeriodCard } from '@/components/reports/PeriodCard';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListSection } from '@/components/ui/ListSection';
@@ -42,10 +42,11 @@ export function BudgetScreen(): ReactElement {
     >
       <ScopeSwitch value={viewModel.scope} onChange={viewModel.setScope} />
       {overview && <MissingRatePrompt currencies={overview.missingCurrencies} />}
-      <Card style={!overview && styles.stepperOnly}>
-        <MonthStepper value={month} onChange={setMonth} maximumMonth={currentMonth} />
+      <PeriodCard
+        stepper={<MonthStepper value={month} onChange={setMonth} maximumMonth={currentMonth} />}
+      >
         {overview && <BudgetMonthSummary overview={overview} currency={currency} />}
-      </Card>
+      </PeriodCard>
       <LedgerFallback status={source.status} onRetry={source.ledger.retry} />
 
       {viewModel.canGenerate && (
@@ -115,7 +116,6 @@ export function BudgetScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepperOnly: { paddingBottom: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   action: { flexGrow: 1, flexBasis: 150, minHeight: 50 },
 });

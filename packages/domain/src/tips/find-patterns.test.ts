@@ -74,6 +74,12 @@ describe('findPatterns', () => {
     expect(findInHistory(visits)).toMatchObject([{ kind: 'frequentMerchant', purchaseCount: 4 }]);
   });
 
+  it('gives one tip for frequent small purchases at one merchant', () => {
+    const coffees = repeatOn(WEEKDAYS, { categoryId: 'dining', amountMinor: 450, note: 'Coffee' });
+
+    expect(findInHistory(coffees)).toMatchObject([{ kind: 'smallPurchases' }]);
+  });
+
   it('finds a weekend spike', () => {
     const dates = ['2026-03-07', '2026-03-14', '2026-03-15'];
 

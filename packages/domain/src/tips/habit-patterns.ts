@@ -58,25 +58,36 @@ export function findRisingCategories({ entries, today, target }: PatternInput): 
   );
 }
 
-export function findSmallPurchases(input: PatternInput): Pattern[] {
+/** Groups the small purchases by category, for the categories where they are frequent. */
+function listSmallPurchaseGroups(input: PatternInput): [string, Purchase[]][] {
   const { entries, today, target } = input;
   const monthMinor = summarizeSpending(getPeriod(entries, today, 0).entries, target).totalMinor;
   const smallPurchases = listOptionalPurchases(input).filter(
     ({ spendMinor }) => spendMinor <= monthMinor * SMALL_PURCHASE_SHARE,
   );
-  return [...groupPurchases(smallPurchases, (entry) => entry.categoryId)]
-    .filter(([, purchases]) => purchases.length >= MIN_SMALL_PURCHASE_COUNT)
-    .map(([categoryId, purchases]) => ({
-      kind: 'smallPurchases',
-      categoryId,
-      purchaseCount: purchases.length,
-      totalMinor: sumPurchases(purchases),
-      monthlySavingMinor: sumPurchases(purchases) * HABIT_SAVING_SHARE,
-    }));
+  return [...groupPurchases(smallPurchases, (entry) => entry.categoryId)].filter(
+    ([, purchases]) => purchases.length >= MIN_SMALL_PURCHASE_COUNT,
+  );
 }
 
+export function findSmallPurchases(input: PatternInput): Pattern[] {
+  return listSmallPurchaseGroups(input).map(([categoryId, purchases]) => ({
+    kind: 'smallPurchases',
+    categoryId,
+    purchaseCount: purchases.length,
+    totalMinor: sumPurchases(purchases),
+    monthlySavingMinor: sumPurchases(purchases) * HABIT_SAVING_SHARE,
+  }));
+}
+
+/** Leaves out what `findSmallPurchases` covers, or one coffee habit would give the same tip twice. */
 export function findFrequentMerchants(input: PatternInput): Pattern[] {
-  return [...groupPurchases(listOptionalPurchases(input), getMerchantKey).values()]
+  const smallPurchases = listSmallPurchaseGroups(input).flatMap(([, purchases]) => purchases);
+  const coveredIds = new Set(smallPurchases.map(({ entry }) => entry.id));
+  const otherPurchases = listOptionalPurchases(input).filter(
+    ({ entry }) => !coveredIds.has(entry.id),
+  );
+  return [...groupPurchases(otherPurchases, getMerchantKey).values()]
     .filter((purchases) => purchases.length >= MIN_MERCHANT_PURCHASE_COUNT)
     .map((purchases) => ({
       kind: 'frequentMerchant',
