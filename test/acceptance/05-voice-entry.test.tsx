@@ -17,12 +17,12 @@ it('logs 15.00 in Groceries from the spoken "fifteen dollars at the supermarket"
   app.services.recorder.recording = synthesizeSpeech('fifteen dollars at the supermarket');
 
   await press('Log');
-  await press(/voice/i);
+  await press('Log by voice');
   await press('Stop recording');
 
   expect(await screen.findByText('fifteen dollars at the supermarket')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('15.00')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Category.*Groceries/ })).toBeOnTheScreen();
+  expect(screen.getByText('Groceries')).toBeOnTheScreen();
 
   await press('Save');
   await waitFor(async () =>

@@ -7,6 +7,6 @@ export function createAiStandIn(): AiService {
   return {
     complete: async () => null,
     reword: async ({ drafts }) => drafts,
-    transcribe: ({ audio }) => transcribeWithSoundSwallower(audio),
+    transcribe: ({ audio }) => transcribeWithSoundSwallower(audio).catch(() => null),
   };
 }

@@ -98,6 +98,17 @@ describe('ChatPanel', () => {
     expect(await loadEntriesAfterCard(session, 'Metro')).toMatchObject([{ rateToDefault: '1.1' }]);
   });
 
+  it('saves as private when a household member chooses so', async () => {
+    const { session } = await renderChat({
+      profile: { householdId: 'home', isSharedByDefault: true },
+    });
+    await press(/Shared/);
+    await sendMessage('gift 30');
+    expect(await loadEntriesAfterCard(session, 'Gift')).toMatchObject([
+      { isPrivate: true, householdId: null },
+    ]);
+  });
+
   it('explains a message without a purchase', async () => {
     await renderChat();
     await sendMessage('how are you today?');
@@ -114,9 +125,9 @@ describe('ChatPanel', () => {
   });
 
   it('keeps the typed text while offline', async () => {
-    const { services } = await renderChat();
+    const { session } = await renderChat();
     await fill('Message', 'lunch 12');
-    services.connectivity.setOnline(false);
+    session.setOnline(false);
     await screen.findByText('Needs connection');
     expect(screen.getByDisplayValue('lunch 12')).toBeOnTheScreen();
   });

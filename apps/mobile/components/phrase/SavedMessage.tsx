@@ -35,7 +35,7 @@ function SavedEntryRow({ savedEntry }: { savedEntry: Entry }): ReactElement {
     onError: () => showToast({ message: t('common:undoFailed') }),
   });
 
-  if (!entry) return <ListRow icon="undo" title={t('chat.removed', { title })} isDisabled />;
+  if (!entry) return <ListRow icon="undo" title={t('chat.removed', { title })} />;
   return (
     <View>
       <EntryRow entry={entry} category={category} detail={formatDay(entry.date, today)} />

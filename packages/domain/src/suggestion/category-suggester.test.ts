@@ -49,6 +49,10 @@ describe('keywords and brands', () => {
     expect(suggestCategory('coffee at the gym')).toBe('dining');
   });
 
+  it('files a dish under Dining when a merchant’s name only modifies it', () => {
+    expect(suggestCategory('gas station coffee')).toBe('dining');
+  });
+
   it('takes the last word of a compound noun', () => {
     expect(suggestCategory('chicken sandwich')).toBe('dining');
   });

@@ -102,6 +102,14 @@ function outranksMatch(
     !FOOD_CATEGORY_IDS.has(term.categoryId) &&
     words.slice(earlier.endIndex, startIndex).some((word) => PREPOSITIONS.has(word));
   if (isSettingOfFood) return false;
+  // Likewise the merchant of "gas station coffee".
+  const isDishOfMerchant =
+    earlier.term.priority === TermPriority.merchant &&
+    !FOOD_CATEGORY_IDS.has(earlier.term.categoryId) &&
+    term.categoryId === 'dining' &&
+    term.priority >= TermPriority.foodOrDrink &&
+    startIndex === earlier.endIndex;
+  if (isDishOfMerchant) return true;
   if (term.priority !== earlier.term.priority) return term.priority > earlier.term.priority;
   const isNoun =
     term.priority === TermPriority.product || term.priority === TermPriority.foodOrDrink;

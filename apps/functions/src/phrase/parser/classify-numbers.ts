@@ -35,8 +35,8 @@ const UNCOUNTED_PLURALS = createWordSet(`
 const NOT_PAID_BEFORE = createAlternation(
   '(?:saved?|saving|instead of|down from|originally|normally|usually|including|includes|incl|' +
     'paid with|out of|coupon for|discount of)(?: an?| the)?$',
-  '(?:ending(?: in| with)?|(?:order|invoice|receipt|account|ref) (?:number|no))$',
-  '(?:budget|balance|salary|paycheck|income|bonus)(?: is| was| of)?$',
+  '(?:ending(?: in| with)?|in room|(?:order|invoice|receipt|account|ref) (?:number|no))$',
+  '(?:budget|balance|salary|paycheck|payday|income|bonus)(?: is| was| of| \\W)?$',
   '(?:got paid|earned|made|received|won|found|sold .*for|(?:paid|gave|owes?|sent) me(?: back)?)$',
 );
 const NOT_PAID_AFTER =

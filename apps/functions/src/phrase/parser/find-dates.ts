@@ -91,7 +91,7 @@ const DATE_PATTERNS: [string, ResolveDate][] = [
   [`${MONTH} 20[2-3]\\d(?=.*\\d)|next (?:${WEEKDAY}|week|month)`, () => null],
   ['(?:the )?(?:day before yesterday|night before last)', resolveOffset(-2)],
   [
-    `(?:yesterday|yesturday|yday|ystd|yest)${DAY_PART}|last (?:night|nite|evening)`,
+    `(?:yesterday|yesturday|yday|ytd|ystd|yest)${DAY_PART}|last (?:night|nite|evening)`,
     resolveOffset(-1),
   ],
   ['today|tonight|tonite|this (?:morning|afternoon|evening)|just now', resolveOffset(0)],

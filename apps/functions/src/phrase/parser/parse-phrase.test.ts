@@ -31,9 +31,12 @@ function listMisreadPhrases(fixtureName) {
 }
 
 describe('labelled phrases', () => {
-  it.each(['reference', 'common-forms', 'mixed'])('reads all of %s', (fixtureName) => {
-    expect(listMisreadPhrases(fixtureName)).toEqual([]);
-  });
+  it.each(['reference', 'common-forms', 'mixed', 'rare-words', 'mixed-2'])(
+    'reads all of %s',
+    (fixtureName) => {
+      expect(listMisreadPhrases(fixtureName)).toEqual([]);
+    },
+  );
 
   it('reads the informal set, except a count that could be a price', () => {
     expect(listMisreadPhrases('informal')).toEqual(['12 drinks']);

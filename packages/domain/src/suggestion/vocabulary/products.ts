@@ -38,7 +38,9 @@ export const PRODUCTS: Vocabulary = {
     driving-licence license-plate alignment transmission clutch muffler exhaust headlight
     spark-plug coolant antifreeze washer-fluid puncture inner-tube bike-chain bike-service
     bike-tune-up bike-hire e-scooter moped roadside-assistance breakdown-cover traffic-ticket
-    ride-home ride-to-work insurance-for-car insurance-for-my-car`,
+    ride-home ride-to-work insurance-for-car insurance-for-my-car rent-a-bike rent-a-scooter
+    parking-permit fuel-card gas-money bus-money tire-rotation emissions-test jump-start
+    airport-taxi limo limousine`,
   housing: `
     rent miete mortgage landlord landlady lease hoa housing property-tax council-tax
     home-insurance house-insurance renters-insurance homeowners-insurance contents-insurance
@@ -50,7 +52,10 @@ export const PRODUCTS: Vocabulary = {
     carpet-cleaning window-cleaner window-cleaning window-repair painter decorator carpenter
     builder contractor maid cleaning-lady snow-removal mowing yard-work ground-rent
     maintenance-fee apartment-deposit rental-deposit flat-deposit house-payment home-loan dorm
-    sublet`,
+    sublet doorknob door-handle deadbolt doorbell smoke-detector smoke-alarm thermostat radiator
+    shower-head garbage-disposal sump-pump septic shingle siding deck patio shed mulch fertilizer
+    topsoil grout caulk lumber plywood tile wallpaper termite mold-removal realtor escrow
+    closing-cost rent-deposit rates-bill`,
   utilities: `
     utility electric electricity electric-bill power-bill energy-bill light-bill gas-bill
     natural-gas gas-electric gas-electricity water-bill water-rate sewer sewage heating heat-bill
@@ -80,7 +85,10 @@ export const PRODUCTS: Vocabulary = {
     decongestant cold-medicine flu-medicine pain-relief allergy-tablet melatonin probiotic
     creatine fish-oil birth-control pregnancy-test hand-sanitizer lip-balm epipen reading-glasses
     spectacles zumba barre boxing-class kickboxing workout-class sauna waxing hair-color
-    hair-colour hair-done nails-done beard-trim deductible`,
+    hair-colour hair-done nails-done beard-trim deductible allergy-shot er er-visit a-e
+    medical-bill health-check blood-pressure pain-killer cough-medicine throat-spray eye-cream
+    hair-appointment spa-day rehab orthotics wheelchair dentures prescription-sunglasses
+    blood-pressure-monitor`,
   shopping: `
     clothes clothing apparel outfit shoe sneaker trainers sandal heels slipper flip-flop shirt
     tshirt tee blouse sweater sweatshirt jumper cardigan hoodie jacket coat raincoat blazer suit
@@ -108,7 +116,13 @@ export const PRODUCTS: Vocabulary = {
     car-seat teddy plushie action-figure wrapping-paper greeting-card balloon decoration costume
     paperback hardcover comic manga newspaper leash dog-bed birthday-present christmas-present
     wedding-present new-bike second-hand secondhand used-bike envelope new-boots winter-boots
-    hiking-boots ankle-boots rain-boots new-top`,
+    hiking-boots ankle-boots rain-boots new-top phone-repair screen-repair laptop-repair
+    electric-toothbrush toner ink-cartridge stapler scissors marker crayon binder planner journal
+    sticker glue-gun sewing-kit wig hairbrush hair-clip comb tweezers scarves knives shelves gown
+    tuxedo robe onesie uniform jersey swimwear wetsuit goggles treadmill kettlebell bike-helmet
+    bike-lock golf-club fishing-rod binoculars flashlight torch cooler grill-cover lawnmower
+    lawn-mower ornament figurine bedsheet pillowcase cutting-board baking-tray rice-cooker
+    slow-cooker instant-pot food-processor shaver trimmer fitbit microphone turntable`,
   fun: `
     movie film cinema concert gig theater theatre opera ballet broadway comedy standup stand-up
     festival museum exhibition exhibit zoo aquarium theme-park amusement-park water-park circus
@@ -123,11 +137,13 @@ export const PRODUCTS: Vocabulary = {
     paddleboarding canoeing snorkeling scuba horse-riding horseback-riding zipline ziplining
     fishing hiking pickleball padel badminton driving-range green-fee batting-cage soft-play
     playground raffle betting bet scratcher dlc in-app-purchase nba nfl nhl mlb art-supply
-    craft-supply jigsaw date-night race-entry fun-run`,
+    craft-supply jigsaw date-night race-entry fun-run rent-a-movie rent-a-boat boat-rental
+    boat-ride pool-hall day-out playdate puppet-show magic-show sporting-event wrestling rodeo`,
   subscriptions: `
     subscription streaming cloud-storage vpn web-hosting domain-name domain-renewal
     software-license game-pass subscribed subscription-renewal auto-renewal antivirus
-    password-manager newsletter`,
+    password-manager newsletter cloud-backup online-backup music-app dating-app annual-plan
+    pro-plan premium-plan family-plan`,
   travel: `
     flight airfare air-fare plane airplane airline-ticket baggage checked-bag bag-fee luggage-fee
     seat-upgrade accommodation lodging hotel-room passport visa-fee travel-visa tourist-visa
@@ -141,15 +157,18 @@ export const PRODUCTS: Vocabulary = {
     certification exam exam-fee education school-fee school-supply school-book school-trip
     school-uniform field-trip student-loan enrollment enrolment workbook study-guide preschool
     kindergarten for-school for-class for-college for-uni for-university coursework lecture
-    webinar conference diploma degree semester graduation college-application application-fee
-    lab-fee toefl ielts gre gmat sat-prep test-prep flashcard dictionary calculator driving-test
-    language-class spanish-class french-class english-class art-class cooking-class dance-class
-    music-class evening-class online-class summer-camp summer-school after-school`,
+    webinar conference diploma degree semester graduation college-application lab-fee toefl ielts
+    gre gmat sat-prep test-prep flashcard dictionary calculator driving-test language-class
+    spanish-class french-class english-class art-class cooking-class dance-class music-class
+    evening-class online-class summer-camp summer-school after-school sat-registration sat-test
+    act-test revision-guide lab-kit study-abroad`,
   other: `
     donation donated charity tithe atm atm-fee cash-withdrawal bank-fee overdraft late-fee
     interest-charge annual-fee postage stamp post-office dry-cleaning dry-cleaner laundromat
     launderette babysitter babysitting childcare daycare nanny lawyer notary accountant income-tax
     life-insurance pocket-money cigarette tobacco vape misc miscellaneous church offering
     fundraiser allowance child-support alimony tailor alteration shoe-repair key-cutting photocopy
-    printing wire-fee transfer-fee loan-payment library-fine parcel`,
+    printing wire-fee transfer-fee loan-payment library-fine parcel groomer grooming dog-walker
+    dog-walking dog-sitter pet-sitter kennel bank-charge service-fee account-fee late-charge
+    mailed courier union-dues tax-prep tax-return legal-fee funeral`,
 };
