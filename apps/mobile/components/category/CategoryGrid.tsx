@@ -9,6 +9,11 @@ import { useTheme } from '@/theme/use-theme';
 
 import { CategoryTile } from './CategoryTile';
 
+export const GRID_COLUMN_COUNT = 4;
+export const MAX_TILE_SIZE = 54;
+/** The height of a cell without its tile: padding, gap and one line of name. */
+export const CELL_LABEL_HEIGHT = 32;
+
 interface CategoryGridProps {
   /** Archived categories are left out. */
   categories: readonly Category[];
@@ -17,12 +22,12 @@ interface CategoryGridProps {
   tileSize?: number;
 }
 
-/** Four columns in the user's order. It grows with its rows, so its parent scrolls. */
+/** The categories in the user's order. It grows with its rows, so its parent scrolls. */
 export function CategoryGrid({
   categories,
   onSelect,
   selectedId,
-  tileSize = 54,
+  tileSize = MAX_TILE_SIZE,
 }: CategoryGridProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -59,7 +64,7 @@ export function CategoryGrid({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
-    width: '25%',
+    width: `${100 / GRID_COLUMN_COUNT}%`,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 6,

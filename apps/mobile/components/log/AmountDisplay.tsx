@@ -12,21 +12,27 @@ import { spacing } from '@/theme/tokens';
 const DIGIT_WIDTH_RATIO = 0.62;
 const SYMBOL_SIZE_RATIO = 0.55;
 const LINE_HEIGHT_RATIO = 1.15;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface AmountDisplayProps {
   store: KeypadStore;
   rate: RateInput;
   maxFontSize: number;
+  /** Reserves a line for the expression, so that typing an operator moves nothing. */
+  hasExpressionLine: boolean;
 }
 
 /** The only component that a key press re-renders. */
-export function AmountDisplay({ store, rate, maxFontSize }: AmountDisplayProps): ReactElement {
+export function AmountDisplay({
+  store,
+  rate,
+  maxFontSize,
+  hasExpressionLine,
+}: AmountDisplayProps): ReactElement {
   const { t } = useTranslation('log');
   const { width: windowWidth } = useWindowDimensions();
-  const { symbol, amountText, expressionText, hint, errorMessage, isEmpty } = useAmountDisplay(
-    store,
-    rate,
-  );
+  const { symbol, amountText, expressionText, hint, errorMessage, isPlaceholder } =
+    useAmountDisplay(store, rate);
   const characterCount = amountText.length + symbol.length;
   const fittingSize = (windowWidth - 2 * spacing.lg) / (characterCount * DIGIT_WIDTH_RATIO);
   const fontSize = Math.min(maxFontSize, fittingSize);
@@ -34,9 +40,9 @@ export function AmountDisplay({ store, rate, maxFontSize }: AmountDisplayProps):
 
   return (
     <View style={styles.display}>
-      {expressionText !== '' && (
+      {(hasExpressionLine || expressionText !== '') && (
         <AppText color="secondaryText" weight="medium" numberOfLines={1} ellipsizeMode="head">
-          {expressionText}
+          {expressionText || NO_BREAK_SPACE}
         </AppText>
       )}
       <View
@@ -55,7 +61,7 @@ export function AmountDisplay({ store, rate, maxFontSize }: AmountDisplayProps):
         </AppText>
         <AppText
           variant="amount"
-          color={isEmpty ? 'secondaryText' : 'text'}
+          color={isPlaceholder ? 'secondaryText' : 'text'}
           allowFontScaling={false}
           style={{ fontSize, lineHeight }}
         >

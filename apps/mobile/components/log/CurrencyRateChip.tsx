@@ -1,3 +1,4 @@
+import { calculateAmount } from '@tallypaw/domain/logging/calculator';
 import {
   listUsedCurrencies,
   type RateInput,
@@ -18,29 +19,30 @@ import { CurrencyRateField } from './CurrencyRateField';
 interface CurrencyRateChipProps {
   value: RateInput;
   onChange: (value: RateInput) => void;
-  /** Read when the sheet opens, for the preview of the converted amount. */
-  getAmountMinor?: () => number | null;
+  /** Returns the amount to preview as a keypad expression. Called when the sheet opens. */
+  getExpression?: () => string;
 }
 
 /** The compact currency control. It renders nothing for a user who has only one currency. */
 export function CurrencyRateChip({
   value,
   onChange,
-  getAmountMinor,
+  getExpression,
 }: CurrencyRateChipProps): ReactElement | null {
   const { t } = useTranslation(['log', 'common']);
   const profile = useProfile();
   const { decimalMark } = useMoneyFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const [amountMinor, setAmountMinor] = useState<number | null>(null);
+  const [expression, setExpression] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isRateValid = resolveRateInput(value, decimalMark) !== null;
+  const amount = calculateAmount(expression, value.currency);
   const isForeign = value.currency !== value.rateCurrency;
 
   if (!isOpen && !isForeign && listUsedCurrencies(profile).length === 1) return null;
 
   function openSheet(): void {
-    setAmountMinor(getAmountMinor?.() ?? null);
+    setExpression(getExpression?.() ?? '');
     setIsSubmitted(false);
     setIsOpen(true);
   }
@@ -69,7 +71,7 @@ export function CurrencyRateChip({
           <CurrencyRateField
             value={value}
             onChange={onChange}
-            amountMinor={amountMinor}
+            amountMinor={amount.isValid ? amount.amountMinor : null}
             error={isSubmitted && !isRateValid ? t('common:rateError') : undefined}
           />
         </ListSection>

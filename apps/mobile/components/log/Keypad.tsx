@@ -31,7 +31,7 @@ export function Keypad({
   onKeyPress,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation('log');
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { decimalMark } = useMoneyFormat();
   const keyStyle = [styles.key, { height: keyHeight, backgroundColor: colors.card }];
 
@@ -69,7 +69,10 @@ export function Keypad({
             <Touchable
               aria-label={t(`keypad.${operatorName}`)}
               onPress={() => onKeyPress(operator)}
-              style={[keyStyle, { backgroundColor: withOpacity(colors.tint, 0.14) }]}
+              style={[
+                keyStyle,
+                { backgroundColor: withOpacity(colors.tint, isDark ? 0.24 : 0.14) },
+              ]}
             >
               <AppText variant="title" weight="medium" color="tint" style={styles.glyph}>
                 {operator}

@@ -1,66 +1,47 @@
-import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CategoryGrid } from '@/components/category/CategoryGrid';
 import { SharingControl } from '@/components/household/SharingControl';
-import { useCategories } from '@/hooks/account/use-account';
 import { type KeypadEntryOptions, useKeypadEntry } from '@/hooks/log/use-keypad-entry';
-import { radii, sizes, spacing } from '@/theme/tokens';
-import { useTheme } from '@/theme/use-theme';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { AmountDisplay } from './AmountDisplay';
 import { CurrencyRateChip } from './CurrencyRateChip';
 import { Keypad } from './Keypad';
+import { QuickCategoryGrid } from './QuickCategoryGrid';
 
-/** Each layout fits three rows of categories into a panel of at least `minHeight` points. */
-const LAYOUTS = [
-  { minHeight: 650, amountSize: 56, tileSize: 54, keyHeight: 52 },
-  { minHeight: 570, amountSize: 50, tileSize: 44, keyHeight: 48 },
-];
-const SMALLEST_LAYOUT = { amountSize: 40, tileSize: 34, keyHeight: sizes.touchTarget };
-
-/** The typical height of everything above and below the panel, used until it is measured. */
-const ESTIMATED_CHROME_HEIGHT = 190;
+const COMPACT_WINDOW_HEIGHT = 760;
+const REGULAR_LAYOUT = { amountSize: 56, keyHeight: 52 };
+const COMPACT_LAYOUT = { amountSize: 40, keyHeight: sizes.touchTarget };
 
 /** Simple and Calculator mode: the amount, the category grid that saves, and the keypad. */
 export function KeypadPanel(options: KeypadEntryOptions): ReactElement {
-  const { colors } = useTheme();
-  const categories = useCategories();
   const entry = useKeypadEntry(options);
-  const { height: windowHeight } = useWindowDimensions();
-  const [panelHeight, setPanelHeight] = useState(windowHeight - ESTIMATED_CHROME_HEIGHT);
-  const layout = LAYOUTS.find(({ minHeight }) => panelHeight >= minHeight) ?? SMALLEST_LAYOUT;
+  const { height } = useWindowDimensions();
+  const layout = height < COMPACT_WINDOW_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const isCalculator = options.mode === 'calculator';
 
   return (
-    <View
-      onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
-      style={styles.panel}
-    >
+    <View style={styles.panel}>
       <View style={styles.header}>
-        <AmountDisplay store={options.store} rate={entry.rate} maxFontSize={layout.amountSize} />
+        <AmountDisplay
+          store={options.store}
+          rate={entry.rate}
+          maxFontSize={layout.amountSize}
+          hasExpressionLine={isCalculator}
+        />
         <View style={styles.options}>
           <CurrencyRateChip
             value={entry.rate}
             onChange={entry.setRate}
-            getAmountMinor={entry.getAmountMinor}
+            getExpression={entry.getExpression}
           />
           <SharingControl isCompact isPrivate={entry.isPrivate} onChange={entry.setIsPrivate} />
         </View>
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        persistentScrollbar
-        style={[styles.categories, { backgroundColor: colors.card }]}
-        contentContainerStyle={styles.categoryContent}
-      >
-        <CategoryGrid
-          categories={categories}
-          tileSize={layout.tileSize}
-          onSelect={entry.saveInCategory}
-        />
-      </ScrollView>
+      <QuickCategoryGrid onSelect={entry.saveInCategory} />
       <Keypad
-        hasOperators={options.mode === 'calculator'}
+        hasOperators={isCalculator}
         hasDecimalMark={entry.hasDecimalMark}
         keyHeight={layout.keyHeight}
         onKeyPress={entry.pressKey}
@@ -70,9 +51,7 @@ export function KeypadPanel(options: KeypadEntryOptions): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, gap: spacing.sm, paddingBottom: spacing.sm },
+  panel: { flex: 1, gap: spacing.sm, marginTop: -spacing.sm, paddingBottom: spacing.sm },
   header: { flexGrow: 1, justifyContent: 'center' },
   options: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
-  categories: { flexGrow: 0, borderRadius: radii.card },
-  categoryContent: { paddingVertical: 6, paddingHorizontal: 2 },
 });

@@ -14,6 +14,7 @@ import { LOG_MODES, type LogViewModel } from '@/hooks/log/use-log-view-model';
 import { spacing } from '@/theme/tokens';
 
 import { DetailedForm } from './DetailedForm';
+import { EntryFormErrorNotice } from './EntryFormErrorNotice';
 import { KeypadPanel } from './KeypadPanel';
 import { LogDiscardGuard } from './LogDiscardGuard';
 
@@ -48,11 +49,14 @@ export function LogEditor({ viewModel }: { viewModel: LogViewModel }): ReactElem
       }
       footer={
         mode === 'detailed' && (
-          <Button
-            label={t('common:save')}
-            isLoading={viewModel.isSaving}
-            onPress={viewModel.submitForm}
-          />
+          <>
+            <EntryFormErrorNotice control={form.control} />
+            <Button
+              label={t('common:save')}
+              isLoading={viewModel.isSaving}
+              onPress={viewModel.submitForm}
+            />
+          </>
         )
       }
     >

@@ -17,7 +17,7 @@ export interface ButtonAction {
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'card', foreground: 'text' },
-  tinted: { background: 'fill', foreground: 'tint' },
+  tinted: { background: 'tintedFill', foreground: 'tint' },
   destructive: { background: 'card', foreground: 'negative' },
   plain: { background: null, foreground: 'tint' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;

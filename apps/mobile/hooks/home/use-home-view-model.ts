@@ -33,7 +33,7 @@ export function useHomeViewModel(): HomeViewModel {
   const session = useAccountSession();
   const openEntry = useOpenEntry();
   const today = useToday();
-  const { formatDay } = useDateFormat();
+  const { formatShortDay } = useDateFormat();
   const petName = useAccount((state) => state.activePet.name);
   const latestEntryMonth = useAccount((state) => state.entryMonths[0]);
   const lastMonth = latestEntryMonth ?? getMonthOf(today);
@@ -48,7 +48,7 @@ export function useHomeViewModel(): HomeViewModel {
     recentEntries: ledger.entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => ({
       entry,
       category: ledger.categories.find(({ id }) => id === entry.categoryId),
-      dayLabel: formatDay(entry.date, today),
+      dayLabel: formatShortDay(entry.date, today),
     })),
     recentStatus: ledger.status,
     retryRecent: ledger.retry,

@@ -10,8 +10,6 @@ import type { KeypadStore } from '@/stores/keypad-store';
 
 import { useEntryErrorMessage } from './use-entry-error-message';
 
-const NO_RESULT_TEXT = '–';
-
 interface AmountDisplayModel {
   symbol: string;
   /** The typed number, or the live result of the expression. */
@@ -20,7 +18,7 @@ interface AmountDisplayModel {
   expressionText: string;
   hint: string;
   errorMessage: string | null;
-  isEmpty: boolean;
+  isPlaceholder: boolean;
 }
 
 export function useAmountDisplay(store: KeypadStore, rate: RateInput): AmountDisplayModel {
@@ -33,7 +31,7 @@ export function useAmountDisplay(store: KeypadStore, rate: RateInput): AmountDis
 
   function getAmountText(): string {
     if (!isCalculation) return formatExpression(expression || '0', decimalMark);
-    if (!result.isValid) return result.error === 'notPositive' ? '0' : NO_RESULT_TEXT;
+    if (!result.isValid) return '0';
     return formatExpression(formatPlainAmount(result.amountMinor, rate.currency), decimalMark);
   }
 
@@ -55,6 +53,6 @@ export function useAmountDisplay(store: KeypadStore, rate: RateInput): AmountDis
     expressionText: isCalculation ? formatExpression(expression, decimalMark) : '',
     hint: getHint(),
     errorMessage: errorMessage ?? liveErrorMessage,
-    isEmpty: expression === '',
+    isPlaceholder: expression === '' || (isCalculation && !result.isValid),
   };
 }

@@ -30,7 +30,7 @@ interface KeypadEntry {
   isPrivate: boolean;
   setIsPrivate: (isPrivate: boolean) => void;
   hasDecimalMark: boolean;
-  getAmountMinor: () => number | null;
+  getExpression: () => string;
   pressKey: (key: KeypadKey) => void;
   saveInCategory: (category: Category) => void;
 }
@@ -51,11 +51,6 @@ export function useKeypadEntry({ mode, store, control, onSave }: KeypadEntryOpti
   function setRate(changedRate: RateInput): void {
     changeRate(changedRate);
     store.setState({ errorMessage: null });
-  }
-
-  function getAmountMinor(): number | null {
-    const result = calculateAmount(store.getState().expression, rate.currency);
-    return result.isValid ? result.amountMinor : null;
   }
 
   function pressKey(key: KeypadKey): void {
@@ -86,7 +81,7 @@ export function useKeypadEntry({ mode, store, control, onSave }: KeypadEntryOpti
     isPrivate,
     setIsPrivate,
     hasDecimalMark: maxFractionDigits > 0,
-    getAmountMinor,
+    getExpression: () => store.getState().expression,
     pressKey,
     saveInCategory,
   };

@@ -48,6 +48,8 @@ export function parseTimeOfDay(time: string): Date {
 interface DateFormat {
   /** `Today`, `Yesterday`, `Fri, March 19`, or the full date in another year. */
   formatDay: (date: IsoDate, today: IsoDate) => string;
+  /** As `formatDay`, with `Mar 19` for other days of this year. */
+  formatShortDay: (date: IsoDate, today: IsoDate) => string;
   /** `March 21, 2027`. */
   formatDate: (date: IsoDate) => string;
   /** `Mar 21`. */
@@ -70,12 +72,15 @@ export function useDateFormat(): DateFormat {
     return formatLocalDate(parseIsoDate(date), languageTag, style);
   }
 
+  function formatRelativeTo(today: IsoDate, date: IsoDate, style: 'day' | 'shortDate'): string {
+    const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
+    if (relativeKey) return t(relativeKey);
+    return formatAs(date.slice(0, 4) === today.slice(0, 4) ? style : 'date', date);
+  }
+
   return {
-    formatDay: (date, today) => {
-      const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
-      if (relativeKey) return t(relativeKey);
-      return formatAs(date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'date', date);
-    },
+    formatDay: (date, today) => formatRelativeTo(today, date, 'day'),
+    formatShortDay: (date, today) => formatRelativeTo(today, date, 'shortDate'),
     formatDate: (date) => formatAs('date', date),
     formatShortDate: (date) => formatAs('shortDate', date),
     formatWeekday: (date) => formatAs('weekday', date),

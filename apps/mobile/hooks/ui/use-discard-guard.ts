@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from './use-confirm';
 
+/** Lets several guards on one screen ask a single question. */
+const questionedRemovals = new WeakSet<object>();
+
 /** Returns a function that asks whether to discard unsaved input, for a form inside a `Sheet`. */
 export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation('common');
@@ -28,7 +31,10 @@ export function useDiscardGuard(isDirty: boolean): { allowLeave: () => void } {
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isLeaveAllowed.current) return navigation.dispatch(data.action);
+    if (questionedRemovals.has(data)) return;
+    questionedRemovals.add(data);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   return {

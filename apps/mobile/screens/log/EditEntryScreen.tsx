@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DetailedForm } from '@/components/log/DetailedForm';
+import { EntryFormErrorNotice } from '@/components/log/EntryFormErrorNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -33,7 +34,12 @@ function EntryEditor({ entry }: { entry: Entry }): ReactElement {
           }
         />
       }
-      footer={hasSaveFailed && <Banner tone="negative" message={t('common:saveFailed')} />}
+      footer={
+        <>
+          <EntryFormErrorNotice control={form.control} />
+          {hasSaveFailed && <Banner tone="negative" message={t('common:saveFailed')} />}
+        </>
+      }
     >
       <DetailedForm form={form} />
       <Button variant="destructive" label={t('form.delete')} onPress={removeEntry} />
