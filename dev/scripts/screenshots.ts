@@ -1,6 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { Semaphore } from 'async-mutex';
+
 import { fetchPreviewBundle, launchBrowser, type Viewport } from './screenshots/browser';
 import { captureScene, type CaptureRun } from './screenshots/capture-scene';
 import { writeContactSheets } from './screenshots/contact-sheets';
@@ -12,7 +14,7 @@ import { runWithStack } from './stack/run-with-stack';
 
 const USAGE =
   'Usage: npm run screenshots -- DIRECTORY [--area AREA]... [--name REGEX] ' +
-  '[--viewport 360x640] [--scheme light|dark] [--sheets] [--reuse-stack]';
+  '[--viewport 360x640] [--scheme light|dark] [--jobs COUNT] [--sheets] [--reuse-stack]';
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const MAX_ERROR_LENGTH = 700;
 
@@ -24,6 +26,7 @@ runCommand(async () => {
       name: { type: 'string', default: '' },
       viewport: { type: 'string', default: '390x844' },
       scheme: { type: 'string' },
+      jobs: { type: 'string', default: '1' },
       sheets: { type: 'boolean', default: false },
       'reuse-stack': { type: 'boolean', default: false },
     },
@@ -31,7 +34,9 @@ runCommand(async () => {
   const [outputDirectory] = positionals;
   const viewport = parseViewport(values.viewport);
   const colorSchemes = COLOR_SCHEMES.filter((scheme) => scheme === (values.scheme ?? scheme));
-  if (!outputDirectory || !viewport || colorSchemes.length === 0) throw new CommandError(USAGE);
+  const jobCount = Number(values.jobs);
+  if (!outputDirectory || !viewport || colorSchemes.length === 0 || !(jobCount >= 1))
+    throw new CommandError(USAGE);
 
   findChromium();
   const scenes = await loadScenes(values.area, new RegExp(values.name));
@@ -48,7 +53,7 @@ runCommand(async () => {
       outputDirectory,
       sharedUsers: new Map(),
     };
-    const { imagePaths, failureCount } = await captureScenes(run, scenes).finally(() =>
+    const { imagePaths, failureCount } = await captureScenes(run, scenes, jobCount).finally(() =>
       browser.close(),
     );
     if (values.sheets) {
@@ -62,17 +67,21 @@ runCommand(async () => {
 async function captureScenes(
   run: CaptureRun,
   scenes: Scene[],
+  jobCount: number,
 ): Promise<{ imagePaths: string[]; failureCount: number }> {
-  const imagePaths: string[] = [];
-  let failureCount = 0;
-  for (const scene of scenes) {
-    const result = await captureScene(run, scene);
-    imagePaths.push(...result.imagePaths);
-    if (result.errors.length > 0) failureCount += 1;
-    console.log(`${result.errors.length > 0 ? 'ERROR' : 'ok   '} ${scene.name}`);
-    for (const error of result.errors) console.log(`      ${error.slice(0, MAX_ERROR_LENGTH)}`);
-  }
-  return { imagePaths, failureCount };
+  const semaphore = new Semaphore(jobCount);
+  const results = await Promise.all(
+    scenes.map(async (scene) => {
+      const result = await semaphore.runExclusive(() => captureScene(run, scene));
+      console.log(`${result.errors.length > 0 ? 'ERROR' : 'ok   '} ${scene.name}`);
+      for (const error of result.errors) console.log(`      ${error.slice(0, MAX_ERROR_LENGTH)}`);
+      return result;
+    }),
+  );
+  return {
+    imagePaths: results.flatMap((result) => result.imagePaths),
+    failureCount: results.filter((result) => result.errors.length > 0).length,
+  };
 }
 
 function parseViewport(text: string): Viewport | null {

@@ -8,6 +8,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { LOOPBACK_HOST, PORTS } from '../../local-stack';
 import { createAiStandIn } from './ai-stand-in';
+import { purchaseVerifierStandIn } from './purchase-verifier-stand-in';
 
 /** Creates dependencies that use the emulators, the local inbox and the stand-ins. */
 export function createDevDependencies(app: App): FunctionDependencies {
@@ -21,18 +22,20 @@ export function createDevDependencies(app: App): FunctionDependencies {
       requireTls: false,
     })),
     aiService: createAiService(),
+    purchaseVerifier: purchaseVerifierStandIn,
+    getSupportAddress: () => 'team@tallypaw.test',
     secrets: { getSignInHashKey: () => 'local-sign-in-hash-key' },
   };
 }
 
 /** Returns the real client when dev/functions/.env.local sets AI_BASE_URL. */
 function createAiService(): AiService {
-  const { AI_BASE_URL, AI_API_KEY, AI_TEXT_MODEL, AI_TRANSCRIPTION_MODEL } = process.env;
-  if (!AI_BASE_URL) return createAiStandIn();
+  const baseUrl = process.env.AI_BASE_URL;
+  if (!baseUrl) return createAiStandIn();
   return createOpenAiService(() => ({
-    baseUrl: AI_BASE_URL,
-    apiKey: AI_API_KEY ?? 'none',
-    textModel: AI_TEXT_MODEL ?? '',
-    transcriptionModel: AI_TRANSCRIPTION_MODEL ?? '',
+    baseUrl,
+    apiKey: process.env.AI_API_KEY ?? 'none',
+    textModel: process.env.AI_TEXT_MODEL ?? '',
+    transcriptionModel: process.env.AI_TRANSCRIPTION_MODEL ?? '',
   }));
 }

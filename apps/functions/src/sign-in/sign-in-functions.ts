@@ -5,29 +5,20 @@ import {
 import * as logger from 'firebase-functions/logger';
 
 import { definePublicCallable, type Callable } from '../callable/define-callable';
-import { enforceRateLimit, type RateLimit } from '../callable/rate-limit';
 import { createRefusal } from '../callable/refusal';
 import type { FunctionDependencies } from '../dependencies';
-import { computeKeyedHash } from './keyed-hash';
+import { enforceClientRateLimit } from './client-rate-limit';
 import { issueCode, redeemCode, withdrawCode } from './sign-in-codes';
 import { createSignInMail } from './sign-in-mail';
 import { findOrCreateVerifiedUser } from './verified-user';
 
-/** Per IP address and function. Many phones can share one address behind a carrier's NAT. */
-const CLIENT_RATE_LIMIT: RateLimit = { maxCalls: 20, windowSeconds: 600 };
-
 export function createSignInFunctions(
   dependencies: FunctionDependencies,
 ): Record<string, Callable> {
-  function enforceClientRateLimit(functionName: string, clientAddress: string): Promise<void> {
-    const key = `${functionName}_${computeKeyedHash(dependencies, `client:${clientAddress}`)}`;
-    return enforceRateLimit(dependencies, { key, ownerId: null }, CLIENT_RATE_LIMIT);
-  }
-
   const requestSignInCode = definePublicCallable(
     requestSignInCodeContract,
     async ({ clientAddress, request: { email } }) => {
-      await enforceClientRateLimit(requestSignInCodeContract.name, clientAddress);
+      await enforceClientRateLimit(dependencies, requestSignInCodeContract.name, clientAddress);
       const { code, issueTime, resendAfterSeconds } = await issueCode(dependencies, email);
       if (code === null) return { resendAfterSeconds };
       try {
@@ -44,7 +35,7 @@ export function createSignInFunctions(
   const verifySignInCode = definePublicCallable(
     verifySignInCodeContract,
     async ({ clientAddress, request: { email, code } }) => {
-      await enforceClientRateLimit(verifySignInCodeContract.name, clientAddress);
+      await enforceClientRateLimit(dependencies, verifySignInCodeContract.name, clientAddress);
       const check = await redeemCode(dependencies, email, code);
       if (check !== 'valid') throw createRefusal(verifySignInCodeContract, check);
       const uid = await findOrCreateVerifiedUser(dependencies.auth, email);

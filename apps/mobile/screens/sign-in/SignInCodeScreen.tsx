@@ -27,8 +27,8 @@ export function SignInCodeScreen({ route }: StaticScreenProps<SignInCodeParams>)
   const canRetry = failureMessage !== undefined && viewModel.isCodeComplete;
 
   return (
-    <Screen titleBar={<TitleBar title={t('code.title')} variant="large" leading="back" />}>
-      <AppText color="secondaryText" style={styles.explanation}>
+    <Screen titleBar={<TitleBar title={t('code.title')} leading="back" />}>
+      <AppText color="secondaryText" align="center" style={styles.explanation}>
         {t('code.sentTo', {
           email: route.params.email,
           length: SIGN_IN_CODE_LENGTH,
