@@ -16,19 +16,29 @@ import { DayOfMonthField } from './DayOfMonthField';
 interface RuleScheduleFieldsProps {
   control: RecurringFormControl;
   lastGeneratedMonth: YearMonth | null;
+  onMonthChange: () => void;
 }
 
 /** The day and months of a rule, with a sentence that says what saving them will log. */
 export function RuleScheduleFields({
   control,
   lastGeneratedMonth,
+  onMonthChange,
 }: RuleScheduleFieldsProps): ReactElement {
   const { t } = useTranslation('recurring');
   const today = useToday();
   const { formatDate } = useDateFormat();
   const dayOfMonth = useController({ control, name: 'dayOfMonth' });
-  const startMonth = useController({ control, name: 'startMonth', rules: { deps: 'endMonth' } });
+  const startMonth = useController({ control, name: 'startMonth' });
   const endMonth = useController({ control, name: 'endMonth' });
+
+  function changeMonth(
+    { field }: typeof startMonth | typeof endMonth,
+    month: YearMonth | null,
+  ): void {
+    field.onChange(month);
+    onMonthChange();
+  }
 
   function describeOutcome(): string {
     const schedule = {
@@ -52,15 +62,15 @@ export function RuleScheduleFields({
       <MonthField
         label={t('editor.startMonth')}
         value={startMonth.field.value}
-        onChange={startMonth.field.onChange}
+        onChange={(month) => changeMonth(startMonth, month)}
         error={startMonth.fieldState.error?.message}
       />
       <MonthField
         label={t('editor.endMonth')}
         value={endMonth.field.value}
         emptyLabel={t('editor.noEnd')}
-        onChange={endMonth.field.onChange}
-        onClear={() => endMonth.field.onChange(null)}
+        onChange={(month) => changeMonth(endMonth, month)}
+        onClear={() => changeMonth(endMonth, null)}
         error={endMonth.fieldState.error?.message}
       />
     </ListSection>

@@ -34,6 +34,8 @@ interface RecurringEditorViewModel extends EditorStatus {
   control: RecurringFormControl;
   /** The rule as it was when the editor opened. Undefined for a new one. */
   savedRule: RecurringRule | undefined;
+  /** Shows a month error at once, since on a small screen Save is far from those fields. */
+  validateMonths: () => void;
   saveRule: () => void;
   deleteRule: (rule: RecurringRule) => Promise<void>;
 }
@@ -75,7 +77,7 @@ export function useRecurringEditorViewModel(ruleId?: string): RecurringEditorVie
       : getEntryErrorMessage(error);
   }
 
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, trigger } = useForm({
     defaultValues: getDefaultValues(),
     resolver: zodResolver(createRecurringFormSchema(today, decimalMark, formatError, savedRule)),
   });
@@ -107,6 +109,7 @@ export function useRecurringEditorViewModel(ruleId?: string): RecurringEditorVie
     ...editorStatus,
     control,
     savedRule,
+    validateMonths: () => void trigger(['startMonth', 'endMonth']),
     saveRule: handleSubmit((fields) =>
       saveAndClose(() =>
         savedRule

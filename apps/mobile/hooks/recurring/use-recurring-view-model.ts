@@ -12,12 +12,14 @@ import { useAccount, useProfile, useToday } from '@/hooks/account/use-account';
 import { useDateFormat } from '@/hooks/ui/use-date-format';
 
 interface RecurringViewModel {
+  hasRules: boolean;
   upcoming: UpcomingSummary;
-  activeRules: RecurringRule[];
+  /** The rules whose next payment is beyond the upcoming ones. */
+  laterRules: RecurringRule[];
   endedRules: RecurringRule[];
   /** `Apr 1 · in 11 days`. */
   describeDueDate: (date: IsoDate) => string;
-  /** `Day 1 · until December 2027`. */
+  /** `Day 1 · from January 2027`. */
   describeSchedule: (rule: RecurringRule) => string;
   addRule: () => void;
   editRule: (rule: RecurringRule) => void;
@@ -30,10 +32,13 @@ export function useRecurringViewModel(): RecurringViewModel {
   const profile = useProfile();
   const today = useToday();
   const { formatDay, formatShortDate, formatMonth } = useDateFormat();
+  const upcoming = summarizeUpcomingPayments(rules, today, profile);
+  const upcomingRules = new Set(upcoming.payments.map(({ rule }) => rule));
 
   return {
-    upcoming: summarizeUpcomingPayments(rules, today, profile),
-    activeRules: rules.filter((rule) => getNextDueDate(rule) !== null),
+    hasRules: rules.length > 0,
+    upcoming,
+    laterRules: rules.filter((rule) => !upcomingRules.has(rule) && getNextDueDate(rule) !== null),
     endedRules: rules.filter((rule) => getNextDueDate(rule) === null),
     describeDueDate: (date) => {
       const dayCount = countDaysBetween(today, date);

@@ -7,7 +7,7 @@ import type { OutboxRecord } from '@/lib/storage/outbox';
 const acknowledgedCountSchema = z.int();
 
 /** `syncing` is the moment after a save; `offline` and `failing` mean that changes are waiting. */
-export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'failing' | 'attention';
+type SyncStatus = 'synced' | 'syncing' | 'offline' | 'failing' | 'attention';
 
 interface SyncSummary {
   status: SyncStatus;

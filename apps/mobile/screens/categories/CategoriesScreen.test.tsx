@@ -1,10 +1,14 @@
 import { DEFAULT_CATEGORIES } from '@tallypaw/domain/documents/category';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { fill, press } from '../../../../test/support/interactions';
 import { renderScreen } from '../../../../test/support/render-screen';
 import { CategoriesScreen } from './CategoriesScreen';
 import { CategoryEditorScreen } from './CategoryEditorScreen';
+
+// Jest's views have no native tag, so Reanimated warns that it cannot follow the scroll offset.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 async function renderCategories(seed = {}) {
   const routes = { CategoryEditor: CategoryEditorScreen };

@@ -25,7 +25,11 @@ export function RecurringEditorScreen({ route }: RecurringEditorScreenProps): Re
       onSave={viewModel.saveRule}
     >
       <RulePaymentFields control={control} />
-      <RuleScheduleFields control={control} lastGeneratedMonth={lastGeneratedMonth} />
+      <RuleScheduleFields
+        control={control}
+        lastGeneratedMonth={lastGeneratedMonth}
+        onMonthChange={viewModel.validateMonths}
+      />
       {lastGeneratedMonth !== null && <Banner message={t('editor.editHint')} />}
       {savedRule && (
         <Button

@@ -19,18 +19,16 @@ export function RecurringScreen(): ReactElement {
   const { defaultCurrency } = useProfile();
   const { formatMoney } = useMoneyFormat();
   const viewModel = useRecurringViewModel();
-  const { upcoming, activeRules, endedRules, addRule, editRule } = viewModel;
+  const { hasRules, upcoming, laterRules, endedRules, addRule, editRule } = viewModel;
   const ruleSections = [
-    { title: t('active'), rules: activeRules },
+    { title: t('later'), rules: laterRules },
     { title: t('ended'), rules: endedRules },
   ].filter(({ rules }) => rules.length > 0);
-  const addButton = ruleSections.length > 0 && (
-    <IconButton icon="add" label={t('add')} onPress={addRule} />
-  );
+  const addButton = hasRules && <IconButton icon="add" label={t('add')} onPress={addRule} />;
 
   return (
     <Screen titleBar={<TitleBar title={t('title')} leading="back" actions={addButton} />}>
-      {ruleSections.length === 0 && (
+      {!hasRules && (
         <EmptyState
           icon="repeat"
           title={t('empty.title')}

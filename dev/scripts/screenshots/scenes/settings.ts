@@ -16,6 +16,23 @@ export const scenes: Scene[] = [
   { name: 'settings-appearance', prepare: (app) => openSettings(app, /^Appearance/) },
   { name: 'categories-list', prepare: (app) => app.navigate('Categories') },
   {
+    name: 'categories-reordered',
+    login: 'fresh',
+    isWriting: true,
+    prepare: async (app) => {
+      const { page } = app;
+      await app.navigate('Categories');
+      await page.getByTestId('drag-handle-housing').hover();
+      await page.mouse.down();
+      const target = await page.getByTestId('drag-handle-groceries').boundingBox();
+      await page.mouse.move(target?.x ?? 0, target?.y ?? 0, { steps: 20 });
+      await page.mouse.up();
+      // Opening the screen again shows the stored order rather than the dragged one.
+      await app.press('Back');
+      await app.navigate('Categories');
+    },
+  },
+  {
     name: 'categories-archived',
     login: 'fresh',
     isWriting: true,

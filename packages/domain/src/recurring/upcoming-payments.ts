@@ -2,14 +2,9 @@ import { getDateInMonth, shiftDate, shiftMonth, type IsoDate } from '../calendar
 import type { RecurringRule } from '../documents/recurring-rule';
 import { convertRatedAmount, type ConversionTarget } from '../money/conversion';
 import type { CurrencyCode } from '../money/currency';
-import { listUngeneratedDates } from './schedule';
+import { listUngeneratedDates, type Schedule } from './schedule';
 
 export const UPCOMING_DAY_COUNT = 30;
-
-type Schedule = Pick<
-  RecurringRule,
-  'dayOfMonth' | 'startMonth' | 'endMonth' | 'lastGeneratedMonth'
->;
 
 interface UpcomingPayment {
   rule: RecurringRule;
