@@ -22,7 +22,7 @@ interface Bar {
 interface BarChartProps {
   bars: readonly Bar[];
   /** Drawn as a dashed line with a legend. */
-  average: { value: number; label: string } | null;
+  average: { value: number; label: string };
   selectedId: string;
   onSelect: (id: string) => void;
 }
@@ -38,14 +38,12 @@ export function BarChart({ bars, average, selectedId, onSelect }: BarChartProps)
 
   return (
     <View>
-      {average && (
-        <View style={styles.legend}>
-          <Svg width={18} height={2}>
-            <Line x1={0} x2={18} y1={1} y2={1} {...dashStyle} />
-          </Svg>
-          <AppText variant="caption">{average.label}</AppText>
-        </View>
-      )}
+      <View style={styles.legend}>
+        <Svg width={18} height={2}>
+          <Line x1={0} x2={18} y1={1} y2={1} {...dashStyle} />
+        </Svg>
+        <AppText variant="caption">{average.label}</AppText>
+      </View>
       <View>
         <Svg width="100%" height={PLOT_HEIGHT} style={styles.plot}>
           {bars.map((bar, index) => (
@@ -59,15 +57,13 @@ export function BarChart({ bars, average, selectedId, onSelect }: BarChartProps)
               opacity={bar.id === selectedId ? 1 : UNSELECTED_OPACITY}
             />
           ))}
-          {average && (
-            <Line
-              x1={0}
-              x2="100%"
-              y1={scale.getY(average.value)}
-              y2={scale.getY(average.value)}
-              {...dashStyle}
-            />
-          )}
+          <Line
+            x1={0}
+            x2="100%"
+            y1={scale.getY(average.value)}
+            y2={scale.getY(average.value)}
+            {...dashStyle}
+          />
         </Svg>
         <View style={styles.columns}>
           {bars.map((bar) => (

@@ -95,6 +95,18 @@ describe('the limits editor', () => {
     await waitFor(() => expect(session.getState().budgets[0].categoryLimits).toEqual({}));
   });
 
+  it('asks before typed limits are discarded', async () => {
+    const { services } = await renderBudget();
+
+    await press('Edit limits');
+    await fill('Dining', '700');
+    await press('Close');
+
+    await waitFor(() =>
+      expect(services.dialogs.requests).toMatchObject([{ title: 'Discard changes?' }]),
+    );
+  });
+
   it('warns when the category limits exceed the overall limit', async () => {
     await renderBudget({ budgets: [JANUARY_BUDGET] });
 

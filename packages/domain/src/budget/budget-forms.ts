@@ -15,7 +15,7 @@ export interface BudgetFormOptions {
   getErrorMessage: (error: BudgetFormError) => string;
 }
 
-export interface AmountRow {
+interface AmountRow {
   categoryId: string;
   amountText: string;
 }

@@ -25,7 +25,7 @@ const PACE_TOLERANCE = 0.1;
 
 export type Pace = 'onTrack' | 'fast' | 'over';
 
-export interface MonthProgress {
+interface MonthProgress {
   /** Includes today. */
   remainingDayCount: number;
   /** Recurring payments that will still count against the budget this month. */

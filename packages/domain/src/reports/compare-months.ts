@@ -10,7 +10,7 @@ import { getDelta, type Delta } from './delta';
 import { summarizeMonthUntil } from './month-summary';
 import { isMonthLocked, type ReportContext } from './report-context';
 
-export interface ComparedAmounts {
+interface ComparedAmounts {
   currentMinor: number;
   baseMinor: number;
   delta: Delta;

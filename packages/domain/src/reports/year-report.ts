@@ -4,7 +4,7 @@ import type { SpendingTotal } from '../spending/summarize-spending';
 import { summarizeMonth } from './month-summary';
 import type { ReportContext } from './report-context';
 
-export interface MonthTotal extends SpendingTotal {
+interface MonthTotal extends SpendingTotal {
   month: YearMonth;
 }
 
