@@ -5,6 +5,8 @@ import { AccountCard } from '@/components/settings/AccountCard';
 import { AiSettings } from '@/components/settings/AiSettings';
 import { AppSettings } from '@/components/settings/AppSettings';
 import { MoneySettings } from '@/components/settings/MoneySettings';
+import { PremiumSettings } from '@/components/settings/PremiumSettings';
+import { PrivacySettings } from '@/components/settings/PrivacySettings';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
@@ -16,9 +18,11 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen titleBar={<TitleBar title={t('title')} leading="back" />}>
       <AccountCard />
+      <PremiumSettings />
       <MoneySettings />
       <AppSettings />
       <AiSettings />
+      <PrivacySettings />
       <Button variant="destructive" label={t('signOut.label')} onPress={signOut} />
     </Screen>
   );
