@@ -11,6 +11,7 @@ import { useHomePetViewModel } from '@/hooks/pet/use-home-pet-view-model';
 import { accents, sizes } from '@/theme/tokens';
 
 import { Confetti } from './Confetti';
+import { MilestoneBanner } from './MilestoneBanner';
 import { PetStage } from './PetStage';
 import { StreakSheet } from './StreakSheet';
 
@@ -19,13 +20,13 @@ export function HomePetScene(): ReactElement {
   const { t } = useTranslation('pet');
   const navigation = useNavigation();
   const viewModel = useHomePetViewModel();
-  const { pet, mood, hopKey, streak } = viewModel;
+  const { pet, formId, mood, hopKey, streak } = viewModel;
   const [isStreakVisible, setIsStreakVisible] = useState(false);
 
   return (
     <>
       <PetStage
-        pet={{ formId: pet.formId, palette: pet.palette, size: 204, mood, hopKey }}
+        pet={{ formId, palette: pet.palette, size: 204, mood, hopKey }}
         speech={viewModel.speech}
         tap={{
           label: t(mood === 'sleeping' ? 'wake' : 'stroke', { name: pet.name }),
@@ -62,6 +63,7 @@ export function HomePetScene(): ReactElement {
       >
         {viewModel.isCelebrating && <Confetti />}
       </PetStage>
+      {viewModel.isCelebrating && <MilestoneBanner streakDays={streak.dayCount} />}
       {viewModel.canLogNoSpendDay && (
         <ListSection>
           <ListRow

@@ -72,11 +72,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  leftCloud: { position: 'absolute', left: 18, bottom: HILL_HEIGHT + 36 },
+  leftCloud: { position: 'absolute', left: 18, bottom: '50%' },
   rightCloud: {
     position: 'absolute',
     right: 20,
-    bottom: HILL_HEIGHT + 16,
+    bottom: '48%',
     width: 54,
     height: 15,
     borderRadius: radii.pill,

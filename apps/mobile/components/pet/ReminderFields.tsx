@@ -24,6 +24,7 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
   const { t } = useTranslation('pet');
   const { permission, isRequesting, requestPermission } = useNotificationPermission();
   const isOn = value !== null;
+  const isDenied = isOn && permission === 'denied';
 
   function setIsOn(isTurnedOn: boolean): void {
     onChange(isTurnedOn ? DEFAULT_REMINDER_TIME : null);
@@ -32,7 +33,7 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
 
   return (
     <>
-      <ListSection footer={t('reminder.footer')}>
+      <ListSection footer={isDenied ? undefined : t('reminder.footer')}>
         <SwitchRow
           icon="bell"
           iconColor={accents.orange}
@@ -42,7 +43,7 @@ export function ReminderFields({ value, onChange }: ReminderFieldsProps): ReactE
         />
         {isOn && <TimeField label={t('reminder.time')} value={value} onChange={onChange} />}
       </ListSection>
-      {isOn && permission === 'denied' && <PermissionNotice permission="notifications" isCompact />}
+      {isDenied && <PermissionNotice permission="notifications" isCompact />}
       {isOn && permission === 'undetermined' && !isRequesting && (
         <Banner
           icon="bellOff"

@@ -1,60 +1,65 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Tag } from '@/components/ui/Tag';
 import { useActivePet } from '@/hooks/account/use-account';
 import { usePetReply } from '@/hooks/pet/use-pet-reply';
+import { useVisibleForm } from '@/hooks/pet/use-visible-form';
 import { accents, spacing } from '@/theme/tokens';
 
 import { Confetti } from './Confetti';
+import { MilestoneBanner } from './MilestoneBanner';
 import { PetStage } from './PetStage';
 
 const COMPACT_WINDOW_HEIGHT = 720;
 
-/** The pet's answer to an entry that was just saved, with the XP and any streak milestone. */
+/** The pet's answer to an entry that was just saved, with the XP and any milestone or evolution. */
 export function ReplyScene({ entryId }: { entryId: string }): ReactElement {
   const { t } = useTranslation('pet');
   const { height } = useWindowDimensions();
-  const { formId, palette } = useActivePet();
+  const { name, palette } = useActivePet();
+  const { formId, isEvolving } = useVisibleForm();
   const reply = usePetReply(entryId);
-  const size = height < COMPACT_WINDOW_HEIGHT ? 168 : 224;
+  const text = reply?.text;
   const milestoneDays = reply?.milestoneDays ?? null;
+  const size = height < COMPACT_WINDOW_HEIGHT ? 168 : 224;
+
+  // iOS has no live regions, so VoiceOver would not read the line when it arrives.
+  useEffect(() => {
+    if (text && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    }
+  }, [text]);
 
   return (
-    <PetStage
-      pet={{ formId, palette, size, mood: reply?.tone, hopKey: entryId }}
-      speech={reply?.text}
-      tags={
-        <>
-          <View style={styles.tag}>
-            {milestoneDays !== null && (
-              <Tag
-                tone="raised"
-                icon="streak"
-                iconColor={accents.orange}
-                label={t('streak.milestone', { days: milestoneDays })}
-              />
-            )}
-          </View>
-          <View style={styles.tag}>
-            {reply && (
+    <View style={styles.container}>
+      <PetStage
+        pet={{ formId, palette, size, mood: reply?.tone, hopKey: entryId }}
+        speech={text}
+        tags={
+          reply && (
+            <View style={styles.xpTag}>
               <Tag
                 tone="raised"
                 icon="sparkles"
                 iconColor={accents.green}
                 label={t('xpGained', { xp: reply.xpGained })}
               />
-            )}
-          </View>
-        </>
-      }
-    >
-      {milestoneDays !== null && <Confetti />}
-    </PetStage>
+            </View>
+          )
+        }
+      >
+        {milestoneDays !== null && <Confetti />}
+      </PetStage>
+      {milestoneDays !== null && <MilestoneBanner streakDays={milestoneDays} />}
+      {isEvolving && <Banner icon="sparkles" message={t('reveal.pending', { name })} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { marginBottom: spacing.sm },
+  container: { gap: spacing.md },
+  xpTag: { marginLeft: 'auto', marginBottom: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import type { Tone } from '@tallypaw/domain/documents/reply';
+import type { FormId } from '@tallypaw/domain/pet/forms';
 import { isPetAsleep } from '@tallypaw/domain/pet/home-speech';
 import { useEffect, useState } from 'react';
 
@@ -6,12 +7,14 @@ import { useAccount } from '@/hooks/account/use-account';
 import { useServices } from '@/hooks/use-services';
 
 import { useCurrentTime } from './use-current-time';
+import { useVisibleForm } from './use-visible-form';
 
 const REACTION_DURATION_MS = 1600;
 
 type ReactionMood = 'praise' | 'eating';
 
 export interface PetBehavior {
+  formId: FormId;
   mood: Tone | ReactionMood | 'sleeping';
   hopKey: number | undefined;
   /** Shows `mood` briefly, with a hop, and wakes the pet. */
@@ -22,6 +25,7 @@ export interface PetBehavior {
 /** The active pet's mood on a screen: a brief reaction, else sleep at night, else `restingTone`. */
 export function usePetBehavior(restingTone: Tone): PetBehavior {
   const { clock, haptics } = useServices();
+  const { formId } = useVisibleForm();
   const now = useCurrentTime();
   const lastReplyTime = useAccount((state) => state.profile.latestReply?.createdAt ?? 0);
   const hasLogged = useAccount((state) => state.profile.loggedDays.length > 0);
@@ -42,6 +46,7 @@ export function usePetBehavior(restingTone: Tone): PetBehavior {
   // A pet that has never had an entry stays up to ask for one.
   const isAsleep = hasLogged && isPetAsleep(now, Math.max(lastReplyTime, lastTouch?.time ?? 0));
   return {
+    formId,
     mood: reactionMood ?? (isAsleep ? 'sleeping' : restingTone),
     hopKey: lastTouch?.count,
     showReaction,

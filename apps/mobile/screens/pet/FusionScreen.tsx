@@ -68,16 +68,20 @@ export function FusionScreen(): ReactElement {
   return (
     <Screen
       titleBar={titleBar}
-      footer={<NewPetFooter label={t('fusion.confirm')} {...form.submission} />}
+      footer={
+        <>
+          <PetNameField control={form.control} />
+          <NewPetFooter label={t('fusion.confirm')} {...form.submission} />
+        </>
+      }
     >
       <FusionParents pet={pet} partner={preview.partner} />
       <FormBackdrop formId={preview.formId} style={styles.result}>
-        <AnimatedPet formId={preview.formId} size={156} hopKey={preview.formId} />
+        <AnimatedPet formId={preview.formId} size={136} hopKey={preview.formId} />
         <AppText variant="headline" align="center">
           {t('fusion.result', { form: getFormName(preview.formId) })}
         </AppText>
       </FormBackdrop>
-      <PetNameField control={form.control} />
       <Button variant="plain" label={t('fusion.changeCode')} onPress={viewModel.clearPreview} />
     </Screen>
   );

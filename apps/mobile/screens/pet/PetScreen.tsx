@@ -20,7 +20,7 @@ export function PetScreen(): ReactElement {
   const { t } = useTranslation(['pet', 'common']);
   const navigation = useNavigation();
   const viewModel = usePetViewModel();
-  const { pet, mood, hopKey } = viewModel;
+  const { pet, formId, mood, hopKey } = viewModel;
   const [isRenaming, setIsRenaming] = useState(false);
   const premiumTag = !viewModel.isPremium && <Tag tone="premium" label={t('common:premium.tag')} />;
 
@@ -37,7 +37,7 @@ export function PetScreen(): ReactElement {
       }
     >
       <PetStage
-        pet={{ formId: pet.formId, palette: pet.palette, size: 204, mood, hopKey }}
+        pet={{ formId, palette: pet.palette, size: 204, mood, hopKey }}
         tap={{
           label: t(mood === 'sleeping' ? 'wake' : 'stroke', { name: pet.name }),
           onPress: viewModel.strokePet,

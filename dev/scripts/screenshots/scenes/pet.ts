@@ -86,6 +86,15 @@ const homeScenes: Scene[] = [
     },
   },
   {
+    name: 'saved-evolving',
+    login: 'fresh',
+    seed: { pet: { xp: 95 } },
+    async prepare(app) {
+      await app.answerCalls(generatePetReplyContract, { text: null });
+      await logGroceries(app);
+    },
+  },
+  {
     name: 'saved-milestone',
     seed: createStreakSeed(29, 1),
     async prepare(app) {
