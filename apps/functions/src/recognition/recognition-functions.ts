@@ -35,7 +35,7 @@ export function createRecognitionFunctions(
 
         const aiService = getConsentedAiService(dependencies, profile);
         return {
-          status: 'read',
+          status: 'read' as const,
           receipt: aiService
             ? await categorizeRemainingItems(result.receipt, aiService)
             : result.receipt,

@@ -71,6 +71,11 @@ export function ReceiptReview({
             isLoading={viewModel.isSaving}
             onPress={viewModel.confirmReceipt}
           />
+          <Button
+            variant="destructive"
+            label={t('common:discard')}
+            onPress={() => navigation.goBack()}
+          />
         </>
       }
     >
@@ -106,7 +111,7 @@ export function ReceiptReview({
         isPrivate={draft.isPrivate}
         onChange={(isPrivate) => updateDraft({ isPrivate })}
       />
-      <Button variant="destructive" label={t('common:discard')} onPress={navigation.goBack} />
+
       <ReviewEditors viewModel={viewModel} />
     </Screen>
   );

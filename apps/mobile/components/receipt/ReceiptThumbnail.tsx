@@ -19,9 +19,9 @@ export function ReceiptThumbnail({ base64 }: { base64: string }): ReactElement {
       <Touchable
         aria-label={t('image.view')}
         onPress={() => setIsOpen(true)}
-        style={[styles.thumbnail, { borderColor: colors.separator }]}
+        style={[styles.thumbnail, { backgroundColor: colors.fill }]}
       >
-        <JpegImage base64={base64} contentPosition="top" style={StyleSheet.absoluteFill} />
+        <JpegImage base64={base64} contentFit="contain" style={StyleSheet.absoluteFill} />
       </Touchable>
       <ReceiptViewer base64={base64} isVisible={isOpen} onClose={() => setIsOpen(false)} />
     </>
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     width: 58,
     height: 74,
     borderRadius: radii.tile,
-    borderWidth: 1,
+
     overflow: 'hidden',
   },
 });

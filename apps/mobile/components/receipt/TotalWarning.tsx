@@ -19,23 +19,23 @@ export function TotalWarning({ draft, onAcceptSum }: TotalWarningProps): ReactEl
   const { t } = useTranslation('receipt');
   const { formatMoney } = useMoneyFormat();
   const { currency } = draft.rate;
-  const differenceMinor = getTotalDifference(draft);
-  if (draft.total !== null && differenceMinor === 0) return null;
 
-  const sumMinor = calculateDraftSum(draft);
-  const action = {
-    label: t('review.useSum', { amount: formatMoney(sumMinor, currency) }),
-    onPress: onAcceptSum,
-  };
+  if (draft.total === null) {
+    const sumMinor = calculateDraftSum(draft);
+    const label = t('review.useSum', { amount: formatMoney(sumMinor, currency) });
+    return (
+      <Banner
+        tone="warning"
+        title={t('review.missingTotal.title')}
+        message={t('review.missingTotal.message')}
+        action={sumMinor > 0 ? { label, onPress: onAcceptSum } : undefined}
+      />
+    );
+  }
+
+  const differenceMinor = getTotalDifference(draft);
+  if (differenceMinor === 0) return null;
   const amount = formatMoney(Math.abs(differenceMinor), currency);
-  const content =
-    draft.total === null
-      ? { title: t('review.missingTotal.title'), message: t('review.missingTotal.message') }
-      : {
-          title: t('review.mismatch.title'),
-          message: t(differenceMinor > 0 ? 'review.mismatch.over' : 'review.mismatch.under', {
-            amount,
-          }),
-        };
-  return <Banner {...content} tone="warning" action={sumMinor > 0 ? action : undefined} />;
+  const message = t(`review.mismatch.${differenceMinor > 0 ? 'over' : 'under'}`, { amount });
+  return <Banner tone="warning" title={t('review.mismatch.title')} message={message} />;
 }

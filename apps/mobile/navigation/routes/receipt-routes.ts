@@ -1,1 +1,5 @@
-export const receiptRoutes = {};
+import { ReceiptCameraScreen } from '@/screens/receipt/ReceiptCameraScreen';
+
+export const receiptRoutes = {
+  ReceiptCamera: { screen: ReceiptCameraScreen, options: { presentation: 'fullScreenModal' } },
+} as const;

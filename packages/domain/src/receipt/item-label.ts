@@ -6,7 +6,7 @@ const COLUMN_HEADER = /\b(qty|qnty|quan\w*|price|amount|descr\w*|item|menge|prei
 const LEADING_CODE = /^(?:[^\p{L}\d]+|\d{4,}\s*|\d{1,2}(?:\s?[x×](?=\s)|\.+(?!\d)|\s(?!%)))+/iu;
 /** Quantities, unit prices, article numbers and tax flags between the name and the price. */
 const TRAILING_FIGURES =
-  /(?:(?:\s|^)(?:[@x×=$€£]|•+|\*[a-z]?|rm|stk?|pcs?|ea|[$€£@]?\s?\d+[.,]\d{2,3}(?:\/\w+)?|\d{1,2}\s?[x×]?|\d{6,}(?:\s?[a-z])?))+$/i;
+  /(?:(?:\s|^)(?:[@x×=$€£]|•+(?:\s?[a-z])?|\*[a-z]?|rm|stk?|pcs?|ea|[$€£@]?\s?\d+[.,]\d{2,3}(?:\/\w+)?|\d{1,2}\s?[x×]?|\d{6,}(?:\s?[a-z])?))+$/i;
 const MAX_LABEL_DISTANCE = 2;
 
 function stripFigures(text: string): string {

@@ -10,8 +10,10 @@ export interface ReceiptBreakdown {
   isReconciled: boolean;
 }
 
-function isSummaryStart({ kind, amount }: PricedRow): boolean {
-  return isTotalKind(kind) || (kind === 'tax' && !amount.isInferred);
+function isSummaryStart({ kind, label, amount }: PricedRow): boolean {
+  // "Tip" alone is a gratuity, whereas "Tri tip" is a steak.
+  const isPlainTip = kind === 'tip' && label.match(/\p{L}+/gu)?.length === 1;
+  return isTotalKind(kind) || ((kind === 'tax' || isPlainTip) && !amount.isInferred);
 }
 
 /** Counted as an item, such a row would reconcile by itself. */
@@ -19,9 +21,13 @@ function isCertainSummary(row: PricedRow, total: number | null): boolean {
   return isSummaryStart(row) && (row.kind !== 'total' || row.amount.value === total);
 }
 
+function listCandidates(rows: PricedRow[]): PricedRow[] {
+  return rows.filter((row) => row.amount.value !== 0 && row.kind !== 'information');
+}
+
 /** Lists the readings of the rows above the summary, the most literal first. */
 function listReadings(rows: PricedRow[]): PricedRow[][] {
-  const candidates = rows.filter((row) => row.amount.value !== 0 && row.kind !== 'information');
+  const candidates = listCandidates(rows);
   const firm = candidates.filter((row) => !row.amount.isInferred && isInPriceColumn(row));
   const uncertain = candidates.filter((row) => !firm.includes(row));
   const include = (extras: PricedRow[]): PricedRow[] =>
@@ -88,35 +94,43 @@ function reconcile(
   return adjustments && { items, adjustments: [...discounts, ...adjustments], isReconciled: true };
 }
 
+/** Without a reading that adds up, keeps the inferred amounts only if they bring the sum closer. */
+function estimateBreakdown(
+  rows: PricedRow[],
+  boundary: number,
+  total: number | null,
+): ReceiptBreakdown {
+  const summaryAdjustments = estimateAdjustments(rows.slice(boundary), total);
+  const inColumn = listCandidates(rows.slice(0, boundary)).filter(isInPriceColumn);
+  const createBreakdown = (reading: PricedRow[]): ReceiptBreakdown => {
+    const { items, adjustments } = splitReading(reading);
+    return { items, adjustments: [...adjustments, ...summaryAdjustments], isReconciled: false };
+  };
+  const getError = ({ items, adjustments }: ReceiptBreakdown): number =>
+    Math.abs((total ?? 0) - sumAmounts([...items, ...adjustments]));
+
+  const firm = createBreakdown(inColumn.filter((row) => !row.amount.isInferred));
+  const complete = createBreakdown(inColumn);
+  return getError(complete) < getError(firm) ? complete : firm;
+}
+
 /**
  * Splits `rows` into items and adjustments. Of the possible readings, the first whose arithmetic
  * works wins, so "Colgate Total" stays an item and a stray unit price does not become one.
  */
 export function findBreakdown(rows: PricedRow[], total: number | null): ReceiptBreakdown {
   const summaryIndexes = rows.flatMap((row, index) => (isSummaryStart(row) ? [index] : []));
-  const lastItemIndex = rows.findLastIndex(
-    (row) => row.kind !== 'payment' && row.kind !== 'change',
-  );
-  const boundaries = summaryIndexes.length > 0 ? summaryIndexes : [lastItemIndex + 1];
-  const readingsByBoundary = boundaries
-    .filter((boundary) => !rows.slice(0, boundary).some((row) => isCertainSummary(row, total)))
-    .map((boundary) => ({
-      readings: listReadings(rows.slice(0, boundary)),
-      summary: rows.slice(boundary),
-    }));
+  const paymentIndex =
+    rows.findLastIndex((row) => row.kind !== 'payment' && row.kind !== 'change') + 1;
+  const boundaries = summaryIndexes.length > 0 ? summaryIndexes : [paymentIndex];
 
-  for (const { readings, summary } of readingsByBoundary) {
-    for (const reading of readings) {
-      const breakdown = reconcile(reading, summary, total);
+  for (const boundary of boundaries) {
+    const itemRows = rows.slice(0, boundary);
+    if (itemRows.some((row) => isCertainSummary(row, total))) break;
+    for (const reading of listReadings(itemRows)) {
+      const breakdown = reconcile(reading, rows.slice(boundary), total);
       if (breakdown) return breakdown;
     }
   }
-
-  const { readings: [literalReading = []] = [], summary = [] } = readingsByBoundary[0] ?? {};
-  const { items, adjustments } = splitReading(literalReading);
-  return {
-    items,
-    adjustments: [...adjustments, ...estimateAdjustments(summary, total)],
-    isReconciled: false,
-  };
+  return estimateBreakdown(rows, boundaries[0] ?? paymentIndex, total);
 }

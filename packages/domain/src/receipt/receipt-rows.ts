@@ -21,6 +21,7 @@ export type PricedRow = ReceiptRow & { amount: RowAmount };
 
 /** Below this, a cell without digits is a logo, a stain or print showing through from the back. */
 const MIN_WORD_CONFIDENCE = 0.85;
+const MAX_STRAY_CELL_LENGTH = 3;
 /** An amount left of this column position is a unit price or part of a sentence. */
 const MIN_COLUMN_POSITION = 0.75;
 const UNIT_PRICE_PREFIX = /(@|\bat)\s*[$€£]?$/i;
@@ -47,13 +48,22 @@ function removeNoise(row: TextRow): TextRow {
   });
 }
 
+/** Drops a short cell to the right of a price: a symbol, or print on something behind the receipt. */
+function removeStrayCell(row: TextRow, fractionDigits: number): TextRow {
+  const isStray =
+    (row.at(-1)?.text.length ?? 0) <= MAX_STRAY_CELL_LENGTH &&
+    findPrintedAmount(row, fractionDigits) === null &&
+    findPrintedAmount(row.slice(0, -1), fractionDigits)?.isInferred === false;
+  return isStray ? row.slice(0, -1) : row;
+}
+
 function createRow(label: string, amount: RowAmount | null): ReceiptRow {
   return { label, kind: classifyLabel(label), amount };
 }
 
 function readRows(textRows: TextRow[], fractionDigits: number): ReceiptRow[] {
   const rows = textRows
-    .map(removeNoise)
+    .map((cells) => removeStrayCell(removeNoise(cells), fractionDigits))
     .filter((cells) => cells.length > 0)
     .map((cells) => ({
       cells,
@@ -99,13 +109,12 @@ function findShiftedBlock(rows: ReceiptRow[], priceIndex: number, step: 1 | -1):
   return isSummary || isItemList || isLabelAbove ? indexes : [];
 }
 
-function realignPrices(rows: ReceiptRow[]): void {
+function realignPrices(rows: ReceiptRow[], step: 1 | -1): void {
   rows.forEach((row, priceIndex) => {
     if (!isPriced(row) || row.label !== '' || !isInPriceColumn(row)) return;
-    const upwardBlock = findShiftedBlock(rows, priceIndex, -1);
-    const block = upwardBlock.length > 0 ? upwardBlock : findShiftedBlock(rows, priceIndex, 1);
+    const block = findShiftedBlock(rows, priceIndex, step).flatMap((index) => rows[index] ?? []);
     let carriedAmount: RowAmount | null = null;
-    for (const blockRow of block.flatMap((index) => rows[index] ?? [])) {
+    for (const blockRow of block) {
       [blockRow.amount, carriedAmount] = [carriedAmount, blockRow.amount];
     }
   });
@@ -135,7 +144,8 @@ function markTotalsNamingTax(rows: PricedRow[]): void {
 /** Splits each recognised row into its label and its final amount, and classifies it. */
 export function readReceiptRows(textRows: TextRow[], fractionDigits: number): ReceiptRow[] {
   const rows = readRows(textRows, fractionDigits);
-  realignPrices(rows);
+  realignPrices(rows, -1);
+  realignPrices(rows, 1);
   markTotalsNamingTax(rows.filter(isPriced));
   markTaxTable(rows);
   return rows.filter((row) => row.label !== '' || row.amount);

@@ -55,6 +55,18 @@ function leadsTo(rows: PricedRow[], earlier: PricedRow, later: PricedRow): boole
   return difference !== 0 && findAdjustmentsFor(rowsBetween, difference) !== null;
 }
 
+/** Returns whether `row` is what remains of an earlier total after a part payment. */
+function isRemainder(summary: PricedRow[], row: PricedRow): boolean {
+  const earlierRows = summary.slice(0, summary.indexOf(row));
+  const paid = Math.abs(sumAmounts(earlierRows.filter(({ kind }) => kind === 'payment')));
+  return (
+    paid > 0 &&
+    earlierRows.some(
+      ({ kind, amount }) => isTotalKind(kind) && amount.value === row.amount.value + paid,
+    )
+  );
+}
+
 function scoreValue(
   rows: PricedRow[],
   figures: ReceiptFigures,
@@ -72,7 +84,10 @@ function scoreValue(
   const matchesArithmetic = isDerived || findAdjustmentsFor(rows, value - itemSum) !== null;
   const matchesPayment = totalMatches.length > 0 && matches.some((row) => row.kind === 'payment');
   const isRepeated = totalMatches.length > 1;
-  const isIntermediate = matches.some((match) => totals.some((next) => leadsTo(rows, match, next)));
+  const outcomes = summary.filter((row) => isTotalKind(row.kind) || row.kind === 'payment');
+  const isIntermediate = matches.some((match) =>
+    outcomes.some((next) => leadsTo(rows, match, next)),
+  );
 
   let score = wordingScore;
   if (matchesChange) score += CHANGE_SCORE;
@@ -80,7 +95,8 @@ function scoreValue(
   if (matchesArithmetic) score += ARITHMETIC_SCORE;
   else if (value * 2 < itemSum) score -= IMPLAUSIBLE_PENALTY;
   if (isRepeated) score += REPETITION_SCORE;
-  if (isIntermediate) score -= INTERMEDIATE_PENALTY;
+  if (isIntermediate || totalMatches.some((match) => isRemainder(summary, match)))
+    score -= INTERMEDIATE_PENALTY;
   const isCorroborated =
     matchesArithmetic || matchesPayment || isRepeated || (matchesChange && totalMatches.length > 0);
   return { value, score, isCorroborated };

@@ -53,7 +53,7 @@ const TERMS_BY_KIND: [RowKind, string][] = [
   [
     'payment',
     `cash tender tendered tend paid payment ^pay visa mastercard ^mc amex americanexpress discover
-     maestro debit credit ^card contactless received ^bar bargeld gegeben girocard eckarte
+     maestro debit credit ^card giftcard contactless received ^bar bargeld gegeben girocard eckarte
      kartenzahlung especes ^cb ^carte efectivo tarjeta contanti tunai お預`,
   ],
   [
@@ -70,12 +70,16 @@ const FUZZY_TERMS = 'subtotal total amount balance discount rounding gratuity su
   ' ',
 );
 const MAX_TERM_WORD_COUNT = 3;
+/** The position of a dropped space in "SALESTAX", "AMOUNTDUE" or "TAXA". */
+const MISSING_SPACE =
+  /(?<=[a-z])(?=total|tax)|(?<=total|amount|amt|balance)(?=due|am|paid|inc|exc|gst|rm|sa[lv]|qty)|(?<=tax)(?=[a-d]\b)/g;
 
 /** Returns the words of `label` and the concatenations of adjacent words, misreadings corrected. */
 function listPhrases(label: string): Set<string> {
   const words = foldText(label)
     .replace(/(?<=[a-z])0|0(?=[a-z]{2})/g, 'o')
     .replace(/(?<=[a-z]{3})[1!](?!\d)/g, 'l')
+    .replace(MISSING_SPACE, ' ')
     .split(/[^a-z\u3040-\u9fff]+/)
     .filter((word) => word !== '')
     .map(correctSpelling);

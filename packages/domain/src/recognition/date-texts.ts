@@ -8,7 +8,7 @@ const DATE_PATTERNS = [
   String.raw`(?<!\d)(20\d\d)\s?[-/.年]\s?([01]?\d)\s?[-/.月]\s?([0-3]?\d)`,
   ...['/', '-', '\\.'].map(
     (mark) =>
-      String.raw`(?<![\d/]|\d[-.])([0-3]?\d)\s?${mark}\s?([0-3]?\d)\s?${mark}\s?${YEAR}(?![-/]\d)`,
+      String.raw`(?<!\d${mark}?)([0-3]?\d)\s?${mark}\s?([0-3]?\d)\s?${mark}\s?${YEAR}(?!${mark}\d)`,
   ),
   String.raw`(?<=:\d\d|[a-z]\d{0,6})([0-3]\d)[/.-]([0-3]\d)[/.-](20\d\d)`,
   String.raw`(?<![\d:])${DAY}[\s./-]{0,2}(${MONTH})[\s.,'’/-]{0,3}${YEAR}`,

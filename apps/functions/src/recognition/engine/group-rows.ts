@@ -14,6 +14,8 @@ export interface PositionedLine extends RecognizedLine, TextCell {
 const SLOPE_RADIUS = 4;
 /** The largest vertical distance between two cells of a row, in line heights. */
 const MAX_ROW_OFFSET = 0.6;
+/** Two characters closer than this, in line heights, are one character read twice. */
+const MAX_REPEAT_DISTANCE = 0.3;
 
 function deskewLines(lines: RecognizedLine[]): PositionedLine[] {
   const skew = getMedianSkew(lines.map((line) => line.box));
@@ -58,6 +60,19 @@ function canMerge(firstRow: PositionedLine[], secondRow: PositionedLine[]): bool
   );
 }
 
+/** The padded boxes of adjacent words overlap, so both can read the character between them. */
+function removeRepeatedCharacters(row: PositionedLine[]): PositionedLine[] {
+  return row.map((line, index) => {
+    const previous = row[index - 1];
+    if (!previous || line.text.length < 2) return line;
+    const previousEnd = previous.position.x + (previous.offsets.at(-1) ?? 0);
+    const start = line.position.x + (line.offsets[0] ?? 0);
+    if (Math.abs(start - previousEnd) > line.height * MAX_REPEAT_DISTANCE) return line;
+    const text = line.text.slice(1).trimStart();
+    return { ...line, text, offsets: line.offsets.slice(-text.length) };
+  });
+}
+
 function getRowY(row: PositionedLine[]): number {
   return row.reduce((sum, line) => sum + line.position.y, 0) / row.length;
 }
@@ -86,5 +101,6 @@ export function groupRows(recognizedLines: RecognizedLine[]): PositionedLine[][]
 
   return [...new Set(rowByLine.values())]
     .map((row) => row.sort((first, second) => first.left - second.left))
+    .map(removeRepeatedCharacters)
     .sort((first, second) => getRowY(first) - getRowY(second));
 }

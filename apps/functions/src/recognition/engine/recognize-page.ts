@@ -1,4 +1,5 @@
 import { openBitmap, renderBitmap, type Bitmap } from './bitmap';
+import { findCharacterStacks } from './character-stacks';
 import { detectTextBoxes } from './detect-text-boxes';
 import { getModels, type Models } from './models';
 import { recognizeLine, type RecognizedLine } from './recognize-line';
@@ -88,5 +89,9 @@ export async function recognizePage(photo: Bitmap): Promise<RecognizedPage> {
   for (const box of boxes.filter((candidate) => !sidewaysBoxes.includes(candidate))) {
     lines.push(await recognizeInBothDirections(bitmap, box, models));
   }
-  return { bitmap, lines: lines.filter((line) => line.text !== ''), sidewaysBoxes };
+  return {
+    bitmap,
+    lines: lines.filter((line) => line.text !== ''),
+    sidewaysBoxes: [...sidewaysBoxes, ...findCharacterStacks(lines)],
+  };
 }
