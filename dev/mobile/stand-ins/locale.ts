@@ -5,7 +5,6 @@ export function createLocaleStandIn(overrides: Partial<Locale> = {}): Locale {
     languageTag: 'en-US',
     decimalMark: '.',
     currencyCode: 'USD',
-    regionCode: 'US',
     firstWeekday: 0,
     ...overrides,
   };

@@ -27,6 +27,7 @@ export function LogEditor({ viewModel }: { viewModel: LogViewModel }): ReactElem
   return (
     <Screen
       isScrollable={false}
+      toastEdge="top"
       titleBar={
         <TitleBar
           title={t('title')}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useServices } from '@/hooks/use-services';
 import type { DatePickerProps } from '@/lib/services/date-picker';
 
@@ -15,6 +16,7 @@ interface PickerRowProps extends Omit<DatePickerProps, 'onClose'> {
 /** A row that opens the platform's date or time picker. */
 export function PickerRow({ displayValue, error, ...pickerProps }: PickerRowProps): ReactElement {
   const { datePicker } = useServices();
+  const isLocked = useIsLocked();
   const [isOpen, setIsOpen] = useState(false);
 
   function togglePicker(): void {
@@ -33,7 +35,7 @@ export function PickerRow({ displayValue, error, ...pickerProps }: PickerRowProp
         onPress={togglePicker}
       />
       <FieldError message={error} />
-      {isOpen && (
+      {isOpen && !isLocked && (
         <View style={styles.picker}>
           <datePicker.Picker {...pickerProps} onClose={() => setIsOpen(false)} />
         </View>

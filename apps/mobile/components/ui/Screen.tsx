@@ -25,6 +25,8 @@ interface ScreenProps {
   floating?: ReactNode;
   /** Pass false when the content scrolls itself, such as a FlashList. */
   isScrollable?: boolean;
+  /** `top` keeps a toast clear of controls at the bottom of the content. */
+  toastEdge?: 'top' | 'bottom';
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -34,6 +36,7 @@ export function Screen({
   footer,
   floating,
   isScrollable = true,
+  toastEdge = 'bottom',
   onRefresh,
   children,
 }: ScreenProps): ReactElement {
@@ -84,7 +87,7 @@ export function Screen({
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
-          <View style={styles.overlay}>
+          <View style={[styles.overlay, styles[toastEdge]]}>
             {isInNavigator && <ToastOutlet />}
             {floating}
           </View>
@@ -104,11 +107,12 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: spacing.md,
     alignItems: 'center',
     gap: spacing.md,
     pointerEvents: 'box-none',
   },
+  top: { top: 0 },
+  bottom: { bottom: spacing.md },
   footer: {
     gap: 10,
     paddingHorizontal: spacing.lg,

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
@@ -30,7 +31,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The bottom sheet, and the app's only use of `Modal`. */
+/** The bottom sheet, and the app's only use of `Modal`, which would cover the lock screen. */
 export function Sheet({
   isVisible,
   title,
@@ -45,14 +46,15 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isLocked = useIsLocked();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && !isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={hasFade ? 'fade' : 'none'}
+      animationType={hasFade && !isLocked ? 'fade' : 'none'}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

@@ -31,7 +31,10 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   }
 
   return (
-    <View role="status" style={[styles.toast, { backgroundColor: colors.toast }]}>
+    <View
+      role="status"
+      style={[styles.toast, !toast.onUndo && styles.passive, { backgroundColor: colors.toast }]}
+    >
       <AppText variant="callout" color="onPrimary" style={styles.message}>
         {toast.message}
       </AppText>
@@ -55,6 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     boxShadow: shadows.raised,
   },
+  passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   undo: { minHeight: sizes.button, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

@@ -5,7 +5,6 @@ import type { HapticFeedback, Haptics } from '@/lib/services/haptics';
 const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   selection: selectionAsync,
   success: () => notificationAsync(NotificationFeedbackType.Success),
-  warning: () => notificationAsync(NotificationFeedbackType.Warning),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 

@@ -9,7 +9,6 @@ export function getDeviceLocale(): Locale {
     languageTag: locale.languageTag,
     decimalMark: locale.decimalSeparator === ',' ? ',' : '.',
     currencyCode: locale.currencyCode,
-    regionCode: locale.regionCode,
     firstWeekday: (calendar.firstWeekday ?? 1) - 1,
   };
 }

@@ -1,4 +1,4 @@
-export type HapticFeedback = 'selection' | 'success' | 'warning' | 'error';
+export type HapticFeedback = 'selection' | 'success' | 'error';
 
 export interface Haptics {
   play(feedback: HapticFeedback): void;

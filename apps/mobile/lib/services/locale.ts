@@ -4,7 +4,6 @@ export interface Locale {
   /** The decimal mark on the phone's number pad. */
   decimalMark: '.' | ',';
   currencyCode: string | null;
-  regionCode: string | null;
   /** 0 is Sunday. */
   firstWeekday: number;
 }
