@@ -34,8 +34,8 @@ export function MappingStep({ statement, onMapped, onBack }: MappingStepProps): 
   const fieldProps = { table, mapping, onChange: changeMapping };
   const isCsv = statement.origin.source === 'csv';
   // An answered question stays in place, so the layout does not move under the user's finger.
-  const isAsked = (format: 'dateOrder' | 'decimalMark'): boolean =>
-    statement.mapping[format] === null || mapping[format] === null;
+  const isDateOrderAsked = statement.mapping.dateOrder === null || mapping.dateOrder === null;
+  const isDecimalMarkAsked = statement.mapping.decimalMark === null || mapping.decimalMark === null;
   const swapSign = (): void =>
     changeMapping({ expenseSign: mapping.expenseSign === 'negative' ? 'positive' : 'negative' });
 
@@ -56,8 +56,8 @@ export function MappingStep({ statement, onMapped, onBack }: MappingStepProps): 
       }
     >
       {statement.isMappingRemembered && <Banner icon="history" message={t('mapping.remembered')} />}
-      {isAsked('dateOrder') && <DateOrderQuestion {...fieldProps} />}
-      {isAsked('decimalMark') && <DecimalMarkQuestion {...fieldProps} />}
+      {isDateOrderAsked && <DateOrderQuestion {...fieldProps} />}
+      {isDecimalMarkAsked && <DecimalMarkQuestion {...fieldProps} />}
       {reading && (
         <MappingSample
           title={formatOrigin(statement.origin)}

@@ -22,8 +22,9 @@ const FLOAT_ARTEFACT_DIGIT_COUNT = 8;
 const AMOUNT_SHAPE = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
 const SCIENTIFIC_NOTATION = /\b\d([.,]\d+)?e[+-]0?\d$/;
 const CURRENCY_SYMBOL = /(?:\b[a-z]{1,3})?\$|[£¢¤¥\u20a0-\u20bf฿\\円元원\ufffd]/g;
+/** A lone "ł" is the pound sign's byte as Central European code pages show it. */
 const CURRENCY_ABBREVIATION =
-  /^(kr|zł|zl|ft|kc|lei|rs|rp|rm|r|s?fr|tl|kn|ksh|rmb|euros?|руб|р|грн|лв|đ)$/;
+  /^(kr|z?ł|zl|ft|kc|lei|rs|rp|rm|r|s?fr|tl|kn|ksh|rmb|euros?|руб|р|грн|лв|đ)$/;
 const CURRENCY_BY_SYMBOL: [string, CurrencyCode][] = [
   ['€', 'EUR'],
   ['£', 'GBP'],

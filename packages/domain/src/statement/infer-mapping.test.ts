@@ -108,6 +108,15 @@ describe('columns', () => {
     expect(mapping.dateColumn).toBe(1);
   });
 
+  it('uses the posting date for a row without a purchase date', async () => {
+    const { transactions } = await readStatement([
+      'Posted Date,Transaction Date,Amount',
+      '2026-03-16,2026-03-14,-3.00',
+      '2026-03-31,,-1.00',
+    ]);
+    expect(transactions.map(({ date }) => date)).toEqual(['2026-03-14', '2026-03-31']);
+  });
+
   it('prefers the billed amount and its currency to the original ones', async () => {
     const { transactions } = await readStatement([
       'Date,Original amount,Original currency,Amount,Currency',

@@ -39,6 +39,8 @@ function inferColumns(table: StatementTable, columns: ColumnProfile[]): ColumnMa
     otherColumns.find(({ roles }) => roles.includes(role))?.index ?? null;
   return {
     dateColumn: date.index,
+    fallbackDateColumn:
+      findDateColumn(otherColumns.filter(({ dateRatio }) => dateRatio > 0.9))?.index ?? null,
     descriptionColumns: findDescriptionColumns(otherColumns).map(({ index }) => index),
     amountColumn: money.amount.index,
     creditColumn: money.credit?.index ?? null,

@@ -9,8 +9,9 @@ export function findDateColumn(columns: ColumnProfile[]): ColumnProfile | null {
   return findBestColumn(columns, (column) => {
     if (column.dateRatio === 0) return 0;
     const roleScore = sumRoleWeights(column, { date: 1, purchaseDate: 0.5, settlementDate: -0.6 });
-    const isConstant = column.texts.length > 2 && new Set(column.texts).size === 1;
-    return 1 + 3 * column.dateRatio + roleScore - Number(isConstant) * 0.7;
+    const isConstant = column.texts.length > 5 && new Set(column.texts).size === 1;
+    const coverageScore = 3 * Math.min(column.dateRatio, 0.5) + column.dateRatio;
+    return 1 + coverageScore + roleScore - Number(isConstant) * 0.7;
   });
 }
 

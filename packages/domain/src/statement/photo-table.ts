@@ -10,6 +10,7 @@ export interface StatementPage {
 /** The columns of a table from `createPhotoTable`. */
 export const PHOTO_COLUMNS: ColumnMapping = {
   dateColumn: 0,
+  fallbackDateColumn: null,
   descriptionColumns: [1],
   amountColumn: 2,
   creditColumn: null,

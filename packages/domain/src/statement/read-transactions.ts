@@ -28,7 +28,7 @@ export interface StatementTransaction {
   categoryName: string;
 }
 
-export type SkipReason =
+type SkipReason =
   | AmountError
   | 'missingDate'
   | 'invalidDate'
@@ -140,7 +140,8 @@ function readDatedRow(
 function readRow(row: StatementRow, context: ReadingContext): StatementTransaction | SkippedRow {
   const { table, mapping } = context;
   if (isBalanceRow(row)) return skipRow(row, 'summary');
-  const dateText = getCell(row, mapping.dateColumn);
+  const isDateBlank = isBlankCell(getCell(row, mapping.dateColumn));
+  const dateText = getCell(row, isDateBlank ? mapping.fallbackDateColumn : mapping.dateColumn);
   const date = parseDateCell(dateText, mapping.dateOrder, table);
   if (date === null) {
     if (isTotalRow(row) || isNamedHeader(row)) return skipRow(row, 'summary');

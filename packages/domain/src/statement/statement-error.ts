@@ -12,7 +12,7 @@ const MESSAGE_BY_CODE = {
   image: 'file is an image, expected CSV text',
   otherFormat: 'file is OFX, QIF, XML, HTML, RTF or JSON, expected CSV text',
   notText: 'file is binary data or in an unsupported encoding, expected CSV text',
-  noTransactions: 'file has no row with both a full date and an amount',
+  noTransactions: 'file has no row with both a date and an amount',
 };
 
 export type StatementErrorCode = keyof typeof MESSAGE_BY_CODE;

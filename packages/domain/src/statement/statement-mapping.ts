@@ -7,6 +7,8 @@ const columnIndexSchema = z.int().nonnegative();
 
 const columnMappingSchema = z.object({
   dateColumn: columnIndexSchema,
+  /** Dates the rows that leave `dateColumn` empty, such as a fee with only a posting date. */
+  fallbackDateColumn: columnIndexSchema.nullable(),
   /** In order of preference: a row is described by the first of these that it fills. */
   descriptionColumns: z.array(columnIndexSchema),
   /** The signed amount, or the debit column when `creditColumn` is set. */
