@@ -10,7 +10,8 @@ const MIN_PROJECTION_DAY = 7;
 const MIN_PROJECTION_ENTRY_COUNT = 3;
 
 /** Finds the category limits that this month has passed, or will pass at its everyday pace. */
-export function findLimitOverruns({ entries, budgets, today, target }: PatternInput): Pattern[] {
+export function findLimitOverruns(input: PatternInput): Pattern[] {
+  const { entries, categories, budgets, today, target } = input;
   const month = getMonthOf(today);
   const day = getDayOfMonth(today);
   const monthEntries = entries.filter((entry) => getMonthOf(entry.date) === month);
@@ -23,6 +24,8 @@ export function findLimitOverruns({ entries, budgets, today, target }: PatternIn
       everyday.categories.get(categoryId) ?? {};
     const facts = { categoryId, limitMinor, spentMinor };
     if (spentMinor > limitMinor) {
+      // The advice is to pause the category, which nobody can do with groceries or medicine.
+      if (categories.some(({ id, isEssential }) => id === categoryId && isEssential)) return [];
       const savingMinor = Math.min(spentMinor - limitMinor, everydayMinor * HABIT_SAVING_SHARE);
       return { kind: 'limitPassed', ...facts, monthlySavingMinor: savingMinor };
     }
