@@ -3,7 +3,7 @@ import type { Entry } from '@tallypaw/domain/documents/entry';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { EntryRow } from '@/components/entry/EntryRow';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +17,9 @@ import { deleteEntry } from '@/stores/entry-actions';
 import { spacing } from '@/theme/tokens';
 
 import { PET_BUBBLE_INSET, PetBubble } from './ChatBubbles';
+
+/** Below this width, in points at the default text size, the card needs the whole screen. */
+const MIN_INSET_WIDTH = 380;
 
 /** Shows the current state of `savedEntry`, so that an edit or Undo changes the card. */
 function SavedEntryRow({ savedEntry }: { savedEntry: Entry }): ReactElement {
@@ -63,10 +66,11 @@ function SavedEntryRow({ savedEntry }: { savedEntry: Entry }): ReactElement {
 /** The pet's reply to the entries of one message, and a card with those entries. */
 export function SavedMessage({ entries }: { entries: readonly Entry[] }): ReactElement {
   const reply = usePetReply(entries[0]?.id ?? '');
+  const { width, fontScale } = useWindowDimensions();
   return (
     <>
       <PetBubble text={reply?.text ?? null} mood={reply?.tone} />
-      <View style={styles.card}>
+      <View style={width / fontScale >= MIN_INSET_WIDTH && styles.inset}>
         <ListSection>
           {entries.map((entry) => (
             <SavedEntryRow key={entry.id} savedEntry={entry} />
@@ -78,7 +82,7 @@ export function SavedMessage({ entries }: { entries: readonly Entry[] }): ReactE
 }
 
 const styles = StyleSheet.create({
-  card: { marginLeft: PET_BUBBLE_INSET },
+  inset: { marginLeft: PET_BUBBLE_INSET },
   actions: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
