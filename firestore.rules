@@ -193,7 +193,7 @@ service cloud.firestore {
     function isProfileUpdate(data) {
       return getChangedFields().hasOnly([
           'defaultCurrency', 'ageBand', 'householdType', 'reminderTime', 'isAiEnabled',
-          'isSharedByDefault', 'activePetId', 'loggedDays', 'food', 'collectedForms',
+          'isLockEnabled', 'isSharedByDefault', 'activePetId', 'loggedDays', 'food', 'collectedForms',
           'latestReply', 'lastUsedRates', 'conversionRates', 'revision'
         ])
         && isCurrency(data.defaultCurrency)
@@ -201,6 +201,7 @@ service cloud.firestore {
         && data.householdType in [null, 'single', 'couple', 'coupleWithChildren', 'singleParent', 'other']
         && (data.reminderTime == null || data.reminderTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]'))
         && data.isAiEnabled is bool
+        && data.isLockEnabled is bool
         && data.isSharedByDefault is bool
         && isId(data.activePetId)
         && data.loggedDays is list

@@ -8,13 +8,19 @@ import type { AppServices } from '@/lib/services/app-services';
 import { LOOPBACK_HOST } from '../local-stack';
 import { createDevFirebaseServices } from './dev-firebase-services';
 import { createEmulatorClients } from './emulator-clients';
+import { BillingStandIn } from './stand-ins/billing';
 
-/** Uses the real device adapters, and the emulators on the computer that serves the bundle. */
+/** Uses the real device adapters except billing, and the emulators on the computer that serves the bundle. */
 export function createPhoneServices(): AppServices {
   const secureStorage = createDeviceSecureStorage();
   const clients = createEmulatorClients({
     host: Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST,
     persistence: getReactNativePersistence(secureStorage),
   });
-  return { ...createDeviceServices(), ...createDevFirebaseServices(clients, secureStorage) };
+  const deviceServices = createDeviceServices();
+  return {
+    ...deviceServices,
+    ...createDevFirebaseServices(clients, secureStorage),
+    billing: new BillingStandIn(deviceServices.createId),
+  };
 }

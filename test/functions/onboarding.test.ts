@@ -9,6 +9,7 @@ const CHOICES = {
   defaultCurrency: 'EUR',
   reminderTime: '20:30',
   isAiEnabled: false,
+  isLockEnabled: true,
 } as const;
 
 const backend = createTestBackend();
@@ -25,6 +26,7 @@ describe('completeOnboarding', () => {
       defaultCurrency: 'EUR',
       reminderTime: '20:30',
       isAiEnabled: false,
+      isLockEnabled: true,
       isPremium: false,
     });
   });

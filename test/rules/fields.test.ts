@@ -47,7 +47,7 @@ const CASES: [path: string, allowed: object[], denied: object[]][] = [
       { isPremium: true }, { premiumUntil: 9e12 }, { householdId: 'elsewhere' }, { householdId: null },
       { ownerId: 'member' }, { collectedForms: { hatchling: 1, 'fusion-ab': 2 } }, { role: 'admin' },
       { defaultCurrency: 'euro' }, { reminderTime: '24:00' }, { food: -1 }, { ageBand: '99' },
-      { householdType: 'x' }, { isAiEnabled: 1 }, { isSharedByDefault: 1 }, { activePetId: '' },
+      { householdType: 'x' }, { isAiEnabled: 1 }, { isLockEnabled: 1 }, { isSharedByDefault: 1 }, { activePetId: '' },
       { loggedDays: 'x' }, { latestReply: {} }, { lastUsedRates: [] }, { conversionRates: [] },
       { revision: null },
     ],

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { AccountSessionContext } from '@/hooks/account/use-account';
 import { useSessionPhase } from '@/hooks/account/use-session-phase';
 import { DownloadScreen } from '@/screens/app/DownloadScreen';
@@ -31,7 +32,9 @@ export function RootNavigator({ navigationRef }: RootNavigatorProps): ReactEleme
       {phase.status === 'onboarding' && <OnboardingNavigation {...navigationProps} />}
       {phase.status === 'ready' && (
         <AccountSessionContext key={phase.session.uid} value={phase.session}>
-          <AccountNavigation {...navigationProps} />
+          <LockGate>
+            <AccountNavigation {...navigationProps} />
+          </LockGate>
         </AccountSessionContext>
       )}
     </View>

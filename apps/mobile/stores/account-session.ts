@@ -13,7 +13,6 @@ import { selectEntries } from '@tallypaw/domain/spending/ledger';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppServices } from '@/lib/services/app-services';
-import { ACCOUNT_RECORD_KEY } from '@/lib/storage/account-record';
 import { AccountStorage } from '@/lib/storage/account-storage';
 import { DeviceValues } from '@/lib/storage/device-values';
 import { getMonthlyPartitionName } from '@/lib/storage/partitions';
@@ -169,12 +168,6 @@ export class AccountSession {
   close(): void {
     this.syncLoop.stop();
     this.storage.close();
-  }
-
-  /** Closes the session and removes the account's data from the phone, unsynced changes too. */
-  async clear(): Promise<void> {
-    this.syncLoop.stop();
-    await this.storage.clear(ACCOUNT_RECORD_KEY);
   }
 
   private async runSync(shouldPull: boolean): Promise<void> {

@@ -3,9 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import { cancelReminders } from '@/lib/reminders/reminder-schedule';
 import type { AppServices } from '@/lib/services/app-services';
 import type { AuthUser } from '@/lib/services/auth';
+import { AccountStorage } from '@/lib/storage/account-storage';
+import { OUTBOX_PREFIX } from '@/lib/storage/outbox';
 import { AccountDeletedError } from '@/lib/sync/synchronize';
 
+import { removeDeletedAccounts } from './account-removal';
 import { AccountSession } from './account-session';
+import { watchPurchases } from './premium-actions';
+import { deleteAccountImages } from './receipt-images';
 import { startSessionTriggers } from './session-triggers';
 
 export type SessionPhase =
@@ -58,7 +63,8 @@ export class SessionManager {
     };
     if (user === null) {
       setPhase({ status: 'signedOut' });
-      return cancelReminders(this.services.notifier);
+      await cancelReminders(this.services.notifier);
+      return this.removeDeletedAccounts();
     }
 
     setPhase({ status: 'opening' });
@@ -73,13 +79,16 @@ export class SessionManager {
     }
   }
 
-  /** Removes the account's data from the phone, unsynced changes included, and signs out. */
+  /** Removes the account's data from the phone, except for receipt images, and signs out. */
   async signOut(): Promise<void> {
-    const { phase } = this.store.getState();
+    const { user, phase } = this.store.getState();
     this.stopSession();
     this.store.setState({ phase: { status: 'opening' } });
     try {
-      if (phase.status === 'ready') await phase.session.clear();
+      const storage = user && (await AccountStorage.open(this.services.storage, user.uid));
+      // Only an open session can warn about unsynced changes, so without one they are kept.
+      const hasUnseenChanges = phase.status !== 'ready' && storage?.listKeys(OUTBOX_PREFIX).length;
+      if (!hasUnseenChanges) await storage?.clear();
       await this.services.auth.signOut();
     } catch (error) {
       await this.reopen();
@@ -87,17 +96,31 @@ export class SessionManager {
     }
   }
 
+  /** Like `signOut`, for an account that no longer exists. Its receipt images go too. */
+  async signOutDeletedAccount(uid: string): Promise<void> {
+    await Promise.all([this.signOut(), deleteAccountImages(this.services.mediaStore, uid)]);
+  }
+
   private startSession(session: AccountSession): void {
     const unsubscribe = session.store.subscribe(({ syncError }) => {
-      if (syncError instanceof AccountDeletedError) void this.signOut();
+      if (syncError instanceof AccountDeletedError) void this.signOutDeletedAccount(session.uid);
     });
     const stopTriggers = startSessionTriggers(session);
+    const stopWatchingPurchases = watchPurchases(session, this.services);
     this.closeSession = () => {
       unsubscribe();
       stopTriggers();
+      stopWatchingPurchases();
       session.close();
     };
     this.store.setState({ phase: { status: 'ready', session } });
+  }
+
+  /** A failure, such as being offline, leaves the work for the next sign-out or signed-out launch. */
+  private removeDeletedAccounts(): Promise<void> {
+    return removeDeletedAccounts(this.services).catch((error: unknown) => {
+      console.info('removeDeletedAccounts failed', error);
+    });
   }
 
   private stopSession(): void {

@@ -2,10 +2,12 @@ import type { DeviceServices } from '@/lib/services/app-services';
 
 import { AppLifecycleStandIn } from './app-lifecycle';
 import { createAppearanceStandIn } from './appearance';
+import { BillingStandIn } from './billing';
 import { createCameraStandIn } from './camera';
 import { ClockStandIn } from './clock';
 import { ConnectivityStandIn } from './connectivity';
 import { datePickerStandIn } from './date-picker';
+import { DeviceSecurityStandIn } from './device-security';
 import { createDialogsStandIn } from './dialogs';
 import { createDocumentPickerStandIn } from './document-picker';
 import { createFileExporterStandIn } from './file-exporter';
@@ -22,9 +24,11 @@ import { createTextSharingStandIn } from './text-sharing';
 export interface StandIns extends DeviceServices {
   appearance: ReturnType<typeof createAppearanceStandIn>;
   appLifecycle: AppLifecycleStandIn;
+  billing: BillingStandIn;
   camera: ReturnType<typeof createCameraStandIn>;
   clock: ClockStandIn;
   connectivity: ConnectivityStandIn;
+  deviceSecurity: DeviceSecurityStandIn;
   dialogs: ReturnType<typeof createDialogsStandIn>;
   documentPicker: ReturnType<typeof createDocumentPickerStandIn>;
   fileExporter: ReturnType<typeof createFileExporterStandIn>;
@@ -38,14 +42,17 @@ export interface StandIns extends DeviceServices {
 }
 
 export function createStandIns(): StandIns {
+  const createId = (): string => crypto.randomUUID();
   return {
     appearance: createAppearanceStandIn(),
     appLifecycle: new AppLifecycleStandIn(),
+    billing: new BillingStandIn(createId),
     camera: createCameraStandIn(),
     clock: new ClockStandIn(),
     connectivity: new ConnectivityStandIn(),
-    createId: () => crypto.randomUUID(),
+    createId,
     datePicker: datePickerStandIn,
+    deviceSecurity: new DeviceSecurityStandIn(),
     dialogs: createDialogsStandIn(),
     documentPicker: createDocumentPickerStandIn(),
     fileExporter: createFileExporterStandIn(),

@@ -17,7 +17,11 @@ import type {
 
 import { createCommonRefusal } from '../callable/refusal';
 
-/** A profile as read in a transaction, with what `writeAccount` needs to change the account. */
+/**
+ * A profile as read in a transaction, with what `writeAccount` needs to change the account. Every
+ * write to the account also writes the profile, so until the transaction ends a plain query of the
+ * account's documents is consistent. A query through the transaction would lock a range instead.
+ */
 export interface Account {
   reference: DocumentReference;
   profile: Profile;

@@ -3,7 +3,7 @@ import type { Entry } from '@tallypaw/domain/documents/entry';
 import { createTombstone } from '@tallypaw/domain/documents/tombstone';
 import { PRIVATE_SHARING } from '@tallypaw/domain/household/sharing';
 import { MAX_ENTRIES_PER_MUTATION } from '@tallypaw/domain/mutations/handler';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import {
   findAccount,
@@ -11,7 +11,7 @@ import {
   writeAccount,
   type Account,
 } from '../account-store/account-store';
-import { getHouseholdReference, getMemberReference, readActiveMembers } from './household-store';
+import { getHouseholdReference, getMemberReference, readHousehold } from './household-store';
 
 /** Makes every entry that `uid` shared with the household private. The user keeps them all. */
 async function withdrawEntries(household: DocumentReference, uid: string): Promise<void> {
@@ -21,12 +21,11 @@ async function withdrawEntries(household: DocumentReference, uid: string): Promi
     withdrawnCount = await firestore.runTransaction(async (transaction) => {
       const account = await findAccount(firestore, transaction, uid);
       if (account === null) return 0;
-      const { docs } = await transaction.get(
-        account.reference
-          .collection('entries')
-          .where('householdId', '==', household.id)
-          .limit(MAX_ENTRIES_PER_MUTATION),
-      );
+      const { docs } = await account.reference
+        .collection('entries')
+        .where('householdId', '==', household.id)
+        .limit(MAX_ENTRIES_PER_MUTATION)
+        .get();
       // The entries are not parsed, so that a malformed one is withdrawn too.
       const writes = docs.map((snapshot): DocumentWrite => ({
         collection: 'entries',
@@ -39,14 +38,13 @@ async function withdrawEntries(household: DocumentReference, uid: string): Promi
 }
 
 async function readHouseholdRows<Name extends 'budgets' | 'recurringRules'>(
-  transaction: Transaction,
   account: Account | null,
   collection: Name,
   householdId: string,
 ): Promise<DocumentTypes[Name][]> {
   if (account === null) return [];
   const query = account.reference.collection(collection).where('householdId', '==', householdId);
-  return parseLiveDocuments(collection, await transaction.get(query));
+  return parseLiveDocuments(collection, await query.get());
 }
 
 /**
@@ -56,21 +54,22 @@ async function readHouseholdRows<Name extends 'budgets' | 'recurringRules'>(
 function revokeAccess(household: DocumentReference, uid: string): Promise<void> {
   const { firestore, id: householdId } = household;
   return firestore.runTransaction(async (transaction) => {
-    const members = await readActiveMembers(transaction, household);
-    const leaver = members.find(({ userId }) => userId === uid);
-    if (leaver === undefined) return;
+    const memberIds = (await readHousehold(transaction, household))?.memberIds ?? [];
+    if (!memberIds.includes(uid)) return;
 
-    const successorId = members.find(({ userId }) => userId !== uid)?.userId;
+    const remainingIds = memberIds.filter((memberId) => memberId !== uid);
+    const [successorId] = remainingIds;
     const account = await findAccount(firestore, transaction, uid);
     const successor =
-      leaver.role === 'owner' && successorId !== undefined
+      memberIds[0] === uid && successorId !== undefined
         ? await findAccount(firestore, transaction, successorId)
         : null;
-    const budgets = await readHouseholdRows(transaction, account, 'budgets', householdId);
-    const rules = await readHouseholdRows(transaction, account, 'recurringRules', householdId);
+    const budgets = await readHouseholdRows(account, 'budgets', householdId);
+    const rules = await readHouseholdRows(account, 'recurringRules', householdId);
 
     transaction.update(getMemberReference(household, uid), { role: 'former', pet: null });
     if (successorId === undefined) transaction.delete(household);
+    else transaction.update(household, { memberIds: remainingIds });
     if (successor !== null) {
       const successorMember = getMemberReference(household, successor.profile.ownerId);
       transaction.update(successorMember, { role: 'owner' });

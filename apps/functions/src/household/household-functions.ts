@@ -80,10 +80,7 @@ export function createHouseholdFunctions(
     renewJoinCode: defineCallable(dependencies, renewJoinCodeContract, OPTIONS, async ({ uid }) => {
       const household = await findOwnedHousehold(firestore, uid);
       if (household === null) throw createRefusal(renewJoinCodeContract, 'not-owner');
-      await firestore.runTransaction(async (transaction) => {
-        const joinCode = await generateUnusedJoinCode(firestore, transaction);
-        transaction.update(household, { joinCode });
-      });
+      await household.update({ joinCode: await generateUnusedJoinCode(firestore) });
       return null;
     }),
   };

@@ -1,7 +1,12 @@
-import { JOIN_CODE_LENGTH, memberSchema, type Member } from '@tallypaw/domain/documents/household';
+import { JOIN_CODE_LENGTH, type Household } from '@tallypaw/domain/documents/household';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { generateCode } from '../generate-code';
+
+export interface HouseholdDocument extends Household {
+  /** The members who have not left, longest-standing first. The first is the owner. */
+  memberIds: string[];
+}
 
 export function getHouseholdReference(
   firestore: Firestore,
@@ -14,34 +19,25 @@ export function getMemberReference(household: DocumentReference, uid: string): D
   return household.collection('members').doc(uid);
 }
 
+export async function readHousehold(
+  transaction: Transaction,
+  household: DocumentReference,
+): Promise<HouseholdDocument | undefined> {
+  return (await transaction.get(household)).data() as HouseholdDocument | undefined;
+}
+
 export async function findHouseholdByCode(
   firestore: Firestore,
-  transaction: Transaction,
   joinCode: string,
 ): Promise<DocumentReference | undefined> {
   const query = firestore.collection('households').where('joinCode', '==', joinCode).limit(1);
-  return (await transaction.get(query)).docs[0]?.ref;
+  return (await query.get()).docs[0]?.ref;
 }
 
-export async function generateUnusedJoinCode(
-  firestore: Firestore,
-  transaction: Transaction,
-): Promise<string> {
+export async function generateUnusedJoinCode(firestore: Firestore): Promise<string> {
   let joinCode: string;
   do {
     joinCode = generateCode(JOIN_CODE_LENGTH);
-  } while (await findHouseholdByCode(firestore, transaction, joinCode));
+  } while (await findHouseholdByCode(firestore, joinCode));
   return joinCode;
-}
-
-/** Returns the members who have not left, longest-standing first. */
-export async function readActiveMembers(
-  transaction: Transaction,
-  household: DocumentReference,
-): Promise<Member[]> {
-  const { docs } = await transaction.get(household.collection('members'));
-  return docs
-    .map((snapshot) => memberSchema.parse(snapshot.data()))
-    .filter(({ role }) => role !== 'former')
-    .sort((left, right) => left.joinedAt - right.joinedAt);
 }

@@ -17,7 +17,8 @@ import {
   findHouseholdByCode,
   generateUnusedJoinCode,
   getMemberReference,
-  readActiveMembers,
+  readHousehold,
+  type HouseholdDocument,
 } from './household-store';
 
 /** Reads the account's pet and then writes, so it must follow the transaction's other reads. */
@@ -51,11 +52,12 @@ export function createHousehold(
     if (account.profile.householdId !== null) {
       throw createRefusal(createHouseholdContract, 'already-member');
     }
-    const joinCode = await generateUnusedJoinCode(firestore, transaction);
+    const joinCode = await generateUnusedJoinCode(firestore);
     const household = firestore.collection('households').doc();
     const joinedAt = clock.now().getTime();
     await addMember(transaction, household, account, { ...newMember, role: 'owner', joinedAt });
-    transaction.create(household, { id: household.id, name, joinCode });
+    const document: HouseholdDocument = { id: household.id, name, joinCode, memberIds: [uid] };
+    transaction.create(household, document);
     return null;
   });
 }
@@ -70,13 +72,17 @@ export function joinHousehold(
     if (account.profile.householdId !== null) {
       throw createRefusal(joinHouseholdContract, 'already-member');
     }
-    const household = await findHouseholdByCode(firestore, transaction, joinCode);
-    if (household === undefined) throw createRefusal(joinHouseholdContract, 'unknown-code');
-    if ((await readActiveMembers(transaction, household)).length >= MAX_MEMBER_COUNT) {
+    const household = await findHouseholdByCode(firestore, joinCode);
+    const document = household && (await readHousehold(transaction, household));
+    if (!household || document?.joinCode !== joinCode) {
+      throw createRefusal(joinHouseholdContract, 'unknown-code');
+    }
+    if (document.memberIds.length >= MAX_MEMBER_COUNT) {
       throw createRefusal(joinHouseholdContract, 'household-full');
     }
     const joinedAt = clock.now().getTime();
     await addMember(transaction, household, account, { ...newMember, role: 'member', joinedAt });
+    transaction.update(household, { memberIds: [...document.memberIds, uid] });
     return null;
   });
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PetAvatar } from '@/components/pet/PetAvatar';
+import { PetGroupScene } from '@/components/pet/PetGroupScene';
 import { Banner } from '@/components/ui/Banner';
 import { CodeRow } from '@/components/ui/CodeRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +15,6 @@ import { useHouseholdViewModel } from '@/hooks/household/use-household-view-mode
 import type { HouseholdOverview } from '@/lib/sync/household-cache';
 
 import { DefaultSharingSection } from './DefaultSharingSection';
-import { HouseholdScene } from './HouseholdScene';
 
 const AVATAR_SIZE = 44;
 
@@ -29,7 +29,7 @@ export function HouseholdDetails({ household }: { household: HouseholdOverview }
     <>
       {failureMessage !== null && <Banner tone="negative" message={failureMessage} />}
       {ageNotice !== null && <Banner icon="offline" message={ageNotice} />}
-      <HouseholdScene pets={members.flatMap(({ pet }) => pet ?? [])} />
+      <PetGroupScene pets={members.flatMap(({ pet }) => pet ?? [])} />
       <ListSection title={t('members.title')}>
         {members.map((member) => {
           const { userId, displayName: name, role, pet } = member;

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PetGroupScene } from '@/components/pet/PetGroupScene';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useActivePet } from '@/hooks/account/use-account';
 import type { MembershipAction } from '@/hooks/household/use-membership-form';
 import { spacing } from '@/theme/tokens';
 
-import { HouseholdScene } from './HouseholdScene';
 import { MembershipSheet } from './MembershipSheet';
 
 /** What a user without a household sees. */
@@ -19,7 +19,7 @@ export function HouseholdIntro(): ReactElement {
 
   return (
     <>
-      <HouseholdScene
+      <PetGroupScene
         pets={[{ formId: 'a2', palette: null }, pet, { formId: 'b2', palette: null }]}
       />
       <View style={styles.text}>

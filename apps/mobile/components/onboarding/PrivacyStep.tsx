@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LockSwitch } from '@/components/lock/LockSwitch';
 import { PetStage } from '@/components/pet/PetStage';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
@@ -14,13 +15,15 @@ import { StepTitle } from './StepTitle';
 interface PrivacyStepProps {
   petName: string;
   isAiEnabled: boolean | null;
+  isLockEnabled: boolean;
   isConsentMissing: boolean;
-  onChange: (changes: { isAiEnabled: boolean }) => void;
+  onChange: (changes: { isAiEnabled?: boolean; isLockEnabled?: boolean }) => void;
 }
 
 export function PrivacyStep({
   petName,
   isAiEnabled,
+  isLockEnabled,
   isConsentMissing,
   onChange,
 }: PrivacyStepProps): ReactElement {
@@ -51,6 +54,12 @@ export function PrivacyStep({
           onPress={() => onChange({ isAiEnabled: false })}
         />
         <FieldError message={isConsentMissing ? t('privacy.required') : undefined} />
+      </ListSection>
+      <ListSection>
+        <LockSwitch
+          isEnabled={isLockEnabled}
+          onChange={(isEnabled) => onChange({ isLockEnabled: isEnabled })}
+        />
       </ListSection>
       <PetStage pet={{ formId: 'hatchling', size: 150 }} speech={t('privacy.speech')} />
     </>

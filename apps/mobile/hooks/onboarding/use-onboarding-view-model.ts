@@ -62,6 +62,7 @@ export function useOnboardingViewModel(): OnboardingViewModel {
     defaultCurrency: getInitialCurrency(locale.currencyCode),
     reminderTime: null,
     isAiEnabled: null,
+    isLockEnabled: false,
   });
 
   function finishOnboarding(validPetName: string): void {

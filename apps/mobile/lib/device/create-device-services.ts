@@ -5,9 +5,11 @@ import type { DeviceServices } from '@/lib/services/app-services';
 
 import { deviceAppLifecycle } from './app-lifecycle';
 import { deviceAppearance } from './appearance';
+import { deviceBilling } from './billing';
 import { createDeviceCamera } from './camera';
 import { deviceConnectivity } from './connectivity';
 import { deviceDatePicker } from './date-picker';
+import { deviceSecurity } from './device-security';
 import { deviceDialogs } from './dialogs';
 import { createDocumentPicker } from './document-picker';
 import { deviceFileExporter } from './file-exporter';
@@ -23,11 +25,13 @@ export function createDeviceServices(): DeviceServices {
   return {
     appearance: deviceAppearance,
     appLifecycle: deviceAppLifecycle,
+    billing: deviceBilling,
     camera: createDeviceCamera(),
     clock: { now: () => new Date() },
     connectivity: deviceConnectivity,
     createId: randomUUID,
     datePicker: deviceDatePicker,
+    deviceSecurity,
     dialogs: deviceDialogs,
     documentPicker: createDocumentPicker(),
     fileExporter: deviceFileExporter,

@@ -1,10 +1,12 @@
 import type { AppLifecycle } from './app-lifecycle';
 import type { AppearanceService } from './appearance';
 import type { AuthService } from './auth';
+import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { DatePicker } from './date-picker';
+import type { DeviceSecurity } from './device-security';
 import type { Dialogs } from './dialogs';
 import type { DocumentPicker } from './document-picker';
 import type { FileExporter } from './file-exporter';
@@ -24,12 +26,14 @@ import type { TextSharing } from './text-sharing';
 export interface DeviceServices {
   appearance: AppearanceService;
   appLifecycle: AppLifecycle;
+  billing: Billing;
   camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
   /** Returns a random UUID. */
   createId: () => string;
   datePicker: DatePicker;
+  deviceSecurity: DeviceSecurity;
   dialogs: Dialogs;
   documentPicker: DocumentPicker;
   fileExporter: FileExporter;

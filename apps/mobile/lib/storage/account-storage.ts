@@ -2,8 +2,17 @@ import type { z } from 'zod';
 
 import type { KeyValueStorage } from '@/lib/services/key-value-storage';
 
+import { ACCOUNT_RECORD_KEY } from './account-record';
+
 const FORMAT_VERSION = 1;
+const ROOT_PREFIX = `tallypaw/${FORMAT_VERSION}/`;
 const UNREADABLE_PREFIX = 'unreadable/';
+
+/** Lists the uid of each account that has a value in `storage`. */
+export async function listStoredAccounts(storage: KeyValueStorage): Promise<string[]> {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(ROOT_PREFIX));
+  return [...new Set(keys.flatMap((key) => key.slice(ROOT_PREFIX.length).split('/', 1)))];
+}
 
 /** One account's JSON values in key-value storage, under `tallypaw/<format version>/<uid>/`. */
 export class AccountStorage {
@@ -17,7 +26,7 @@ export class AccountStorage {
   ) {}
 
   static async open(storage: KeyValueStorage, uid: string): Promise<AccountStorage> {
-    const keyPrefix = `tallypaw/${FORMAT_VERSION}/${uid}/`;
+    const keyPrefix = `${ROOT_PREFIX}${uid}/`;
     const keys = (await storage.getAllKeys())
       .filter((key) => key.startsWith(keyPrefix))
       .map((key) => key.slice(keyPrefix.length));
@@ -65,10 +74,11 @@ export class AccountStorage {
     this.isClosed = true;
   }
 
-  /** Closes the storage and removes every value. `firstKey` goes first. */
-  async clear(firstKey: string): Promise<void> {
+  /** Closes the storage and removes every value. */
+  async clear(): Promise<void> {
     this.close();
-    await this.storage.multiRemove([this.keyPrefix + firstKey]);
+    // Without the account record, an interrupted removal cannot pass for a complete account.
+    await this.storage.multiRemove([this.keyPrefix + ACCOUNT_RECORD_KEY]);
     const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
     if (keys.length > 0) await this.storage.multiRemove(keys);
   }

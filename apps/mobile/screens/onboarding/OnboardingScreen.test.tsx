@@ -75,6 +75,7 @@ describe('OnboardingScreen', () => {
       defaultCurrency: 'EUR',
       reminderTime: null,
       isAiEnabled: false,
+      isLockEnabled: false,
     });
   });
 

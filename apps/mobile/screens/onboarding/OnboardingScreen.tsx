@@ -65,6 +65,7 @@ export function OnboardingScreen(): ReactElement {
         <PrivacyStep
           petName={petName}
           isAiEnabled={draft.isAiEnabled}
+          isLockEnabled={draft.isLockEnabled}
           isConsentMissing={viewModel.isConsentMissing}
           onChange={updateDraft}
         />

@@ -27,6 +27,7 @@ export const profileSettingsSchema = z.object({
   /** `HH:mm` in local time, or null when the reminder is off. */
   reminderTime: z.iso.time({ precision: -1 }).nullable(),
   isAiEnabled: z.boolean(),
+  isLockEnabled: z.boolean(),
   /** Whether a household member's new entries start as Shared. */
   isSharedByDefault: z.boolean(),
   activePetId: documentIdSchema,
@@ -57,12 +58,14 @@ export type Profile = z.infer<typeof profileSchema>;
 type NewProfileFields = Pick<
   Profile,
   'ownerId' | 'defaultCurrency' | 'reminderTime' | 'isAiEnabled' | 'activePetId' | 'createdAt'
->;
+> &
+  Partial<Pick<Profile, 'isLockEnabled'>>;
 
 export function createProfile(fields: NewProfileFields): Profile {
   return {
     ageBand: null,
     householdType: null,
+    isLockEnabled: false,
     isSharedByDefault: false,
     loggedDays: [],
     food: 0,

@@ -5,7 +5,7 @@ import { personalitySchema, petNameSchema } from '../documents/pet';
 import { profileSettingsSchema } from '../documents/profile';
 
 const onboardingChoicesSchema = profileSettingsSchema
-  .pick({ defaultCurrency: true, reminderTime: true, isAiEnabled: true })
+  .pick({ defaultCurrency: true, reminderTime: true, isAiEnabled: true, isLockEnabled: true })
   .extend({ petName: petNameSchema, personality: personalitySchema });
 
 export type OnboardingChoices = z.infer<typeof onboardingChoicesSchema>;
