@@ -6,6 +6,7 @@ import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useIsOnline } from '@/hooks/account/use-account';
+import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { useCameraPermission } from '@/hooks/photo/use-camera-permission';
 import { usePhotoReading, type PhotoReader } from '@/hooks/photo/use-photo-reading';
 
@@ -32,6 +33,8 @@ export function PhotoCapture<Result extends { status: 'read' }>({
   const { t } = useTranslation(['photo', 'common']);
   const isOnline = useIsOnline();
   const permission = useCameraPermission();
+  const isLocked = useIsLocked();
+  const isCameraAllowed = permission === 'granted' && !isLocked;
   const reading = usePhotoReading({ readPhoto, onRead });
   const { pendingPhoto, failure, resendPhoto, resetReading } = reading;
 
@@ -84,9 +87,11 @@ export function PhotoCapture<Result extends { status: 'read' }>({
   }
   return (
     <Viewfinder
+      // A remounted camera has to report that it is ready again.
+      key={String(isCameraAllowed)}
       titleBar={titleBar}
       guide={t(`${subject}.guide`)}
-      isCameraAllowed={permission === 'granted'}
+      isCameraAllowed={isCameraAllowed}
       reading={reading}
     />
   );

@@ -107,4 +107,17 @@ export const scenes: Scene[] = [
       await app.waitForText('Log another');
     },
   },
+  {
+    name: 'receipt-entry-photo',
+    login: 'fresh',
+    isWriting: true,
+    async prepare(app) {
+      await openReview(app);
+      await app.press('Confirm $12.50');
+      await app.press('Done');
+      await app.press('Entries');
+      await app.press(/Corner Market/);
+      await app.scrollToText('Kept only on this phone');
+    },
+  },
 ];

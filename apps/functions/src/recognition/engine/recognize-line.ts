@@ -24,8 +24,10 @@ const MAX_INPUT_WIDTH = 2400;
 const BLANK_INDEX = 0;
 const SPACE_THRESHOLD = 0.5;
 /** The model often drops the space between words, so a wide gap needs less of its support. */
-const WIDE_GAP_SPACE_THRESHOLD = 0.02;
-const WIDE_GAP_RATIO = 1.5;
+const WIDE_GAP = { minRatio: 1.5, threshold: 0.02 };
+const WORD_GAP = { minRatio: 1.15, threshold: 0.003 };
+/** A space must not split a number, and a monospaced font pads its narrow characters. */
+const FALSE_GAP_PAIR = /\d\d|[^\p{L}\d]|[ilI]/u;
 
 function interpolateRow({ pixels }: Bitmap, index: number, weight: number): number {
   return (pixels[index] ?? 0) * (1 - weight) + (pixels[index + CHANNEL_COUNT] ?? 0) * weight;
@@ -96,6 +98,18 @@ function decodeCharacters(output: Float32Array, alphabet: string[]): DecodedChar
   return characters;
 }
 
+function hasSpaceBetween(
+  first: DecodedCharacter,
+  second: DecodedCharacter,
+  medianGap: number,
+): boolean {
+  const { minRatio, threshold } = FALSE_GAP_PAIR.test(first.text + second.text)
+    ? WIDE_GAP
+    : WORD_GAP;
+  const isGap = second.step - first.step >= medianGap * minRatio;
+  return second.spaceProbability > (isGap ? threshold : SPACE_THRESHOLD);
+}
+
 /** Reads the text inside `box` with greedy CTC decoding. */
 export async function recognizeLine(
   bitmap: Bitmap,
@@ -111,9 +125,9 @@ export async function recognizeLine(
   let text = '';
   const offsets: number[] = [];
   characters.forEach((character, index) => {
-    const isWideGap = (gaps[index] ?? 0) >= medianGap * WIDE_GAP_RATIO;
-    const threshold = isWideGap ? WIDE_GAP_SPACE_THRESHOLD : SPACE_THRESHOLD;
-    text += (index > 0 && character.spaceProbability > threshold ? ' ' : '') + character.text;
+    const previous = characters[index - 1];
+    if (previous && hasSpaceBetween(previous, character, medianGap)) text += ' ';
+    text += character.text;
     const offset = ((character.step + 0.5) / stepCount - 0.5) * box.width;
     while (offsets.length < text.length) offsets.push(offset);
   });
