@@ -27,7 +27,8 @@ export async function readPetOwner(
   uid: string,
 ): Promise<Account & PetOwner> {
   const account = await readAccount(firestore, transaction, uid);
-  const snapshot = await transaction.get(account.reference.collection('pets'));
+  // Every write to a pet also writes the profile, whose lock therefore covers this query too.
+  const snapshot = await account.reference.collection('pets').get();
   return { ...account, pets: parseLiveDocuments('pets', snapshot) };
 }
 
