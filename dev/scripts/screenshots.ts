@@ -8,6 +8,7 @@ import { captureScene, type CaptureRun } from './screenshots/capture-scene';
 import { writeContactSheets } from './screenshots/contact-sheets';
 import { loadScenes } from './screenshots/load-scenes';
 import type { Scene } from './screenshots/scene';
+import { deleteSeededDocuments } from './seed/seed-account';
 import { CommandError, runCommand } from './stack/command-error';
 import { findChromium } from './stack/prerequisites';
 import { runWithStack } from './stack/run-with-stack';
@@ -78,6 +79,7 @@ async function captureScenes(
       return result;
     }),
   );
+  for (const user of run.sharedUsers.values()) await deleteSeededDocuments(await user);
   return {
     imagePaths: results.flatMap((result) => result.imagePaths),
     failureCount: results.filter((result) => result.errors.length > 0).length,

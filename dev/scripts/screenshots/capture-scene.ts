@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Browser } from 'playwright-core';
 
-import { seedUser, type SeededUser } from '../seed/seed-account';
+import { deleteSeededDocuments, seedUser, type SeededUser } from '../seed/seed-account';
 import { seedTestLoginCopy } from '../seed/test-logins';
 import { AppDriver } from './app-driver';
 import { openPhonePage, type Viewport } from './browser';
@@ -56,6 +56,7 @@ export async function captureScene(run: CaptureRun, scene: Scene): Promise<Captu
     await saveImage('failed');
   } finally {
     await page.close();
+    if (user && hasOwnAccount(scene)) await deleteSeededDocuments(user);
   }
   return { imagePaths, errors: [...new Set(errors)] };
 }
@@ -74,11 +75,15 @@ async function openFirstScreen(
     .waitFor({ state: 'attached' });
 }
 
+function hasOwnAccount({ seed, isWriting = false }: Scene): boolean {
+  return isWriting || seed !== undefined;
+}
+
 async function getSceneUser({ sharedUsers }: CaptureRun, scene: Scene): Promise<SeededUser | null> {
-  const { login = 'history', seed, isWriting } = scene;
+  const { login = 'history', seed } = scene;
   if (login === 'signed-out') return null;
   if (login === 'new') return seedUser();
-  if (seed || isWriting) return seedTestLoginCopy(login, seed);
+  if (hasOwnAccount(scene)) return seedTestLoginCopy(login, seed);
 
   const user = sharedUsers.get(login) ?? seedTestLoginCopy(login);
   sharedUsers.set(login, user);

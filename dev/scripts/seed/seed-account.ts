@@ -12,6 +12,7 @@ import type { Pet } from '@tallypaw/domain/documents/pet';
 import type { Profile } from '@tallypaw/domain/documents/profile';
 import {
   createAccount,
+  getProfileReference,
   readAccount,
   writeAccount,
 } from '@tallypaw/functions/account-store/account-store';
@@ -90,6 +91,12 @@ export function seedDocuments({ uid }: SeededUser, documents: SeedDocuments): Pr
     const account = await readAccount(firestore, transaction, uid);
     writeAccount(transaction, account, { writes: listWrites(documents) });
   });
+}
+
+/** Removes the user's documents. The emulator's queries slow down with every row that it holds. */
+export function deleteSeededDocuments({ uid }: SeededUser): Promise<void> {
+  const firestore = getFirestore(getEmulatorAdminApp());
+  return firestore.recursiveDelete(getProfileReference(firestore, uid));
 }
 
 /** Validates the documents of `seed`, so that a malformed one fails here and not in the app. */
