@@ -7,6 +7,8 @@ import { getSignInCodeReference } from '@tallypaw/functions/sign-in/sign-in-code
 import { adminAuth, createUniqueEmail, seedUser } from '../support/emulators';
 import { createTestBackend, getRefusalReason } from '../support/test-backend';
 
+jest.mock('firebase-functions/logger');
+
 function setUp({ email = createUniqueEmail(), backend = createTestBackend() } = {}) {
   const requestCode = (address = email) =>
     backend.call(null, requestSignInCodeContract, { email: address });

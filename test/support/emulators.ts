@@ -3,13 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { getEmulatorAdminApp } from '../../dev/scripts/seed/emulator-admin';
 
-export {
-  createUniqueEmail,
-  seedAccount,
-  seedDocuments,
-  seedUser,
-  type SeededUser,
-} from '../../dev/scripts/seed/seed-account';
+export { createUniqueEmail, seedAccount, seedUser } from '../../dev/scripts/seed/seed-account';
 
 /** Admin SDK clients for the emulators. They bypass the access rules. */
 export const adminAuth = getAuth(getEmulatorAdminApp());

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LockSwitch } from '@/components/lock/LockSwitch';
-import { PetStage } from '@/components/pet/PetStage';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
@@ -61,7 +60,6 @@ export function PrivacyStep({
           onChange={(isEnabled) => onChange({ isLockEnabled: isEnabled })}
         />
       </ListSection>
-      <PetStage pet={{ formId: 'hatchling', size: 150 }} speech={t('privacy.speech')} />
     </>
   );
 }
