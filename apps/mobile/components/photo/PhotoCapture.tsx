@@ -88,7 +88,7 @@ export function PhotoCapture<Result extends { status: 'read' }>({
   return (
     <Viewfinder
       // A remounted camera has to report that it is ready again.
-      key={String(isCameraAllowed)}
+      key={String(isLocked)}
       titleBar={titleBar}
       guide={t(`${subject}.guide`)}
       isCameraAllowed={isCameraAllowed}

@@ -84,6 +84,10 @@ export function ReceiptReview({
         draft={draft}
         onEdit={() => openEditor({ type: 'details' })}
       />
+      <SharingControl
+        isPrivate={draft.isPrivate}
+        onChange={(isPrivate) => updateDraft({ isPrivate })}
+      />
       <TotalWarning draft={draft} onAcceptSum={viewModel.acceptSumAsTotal} />
       <ReviewItems
         draft={draft}
@@ -107,10 +111,6 @@ export function ReceiptReview({
           onChange={(rate) => updateDraft({ rate })}
         />
       </ListSection>
-      <SharingControl
-        isPrivate={draft.isPrivate}
-        onChange={(isPrivate) => updateDraft({ isPrivate })}
-      />
 
       <ReviewEditors viewModel={viewModel} />
     </Screen>

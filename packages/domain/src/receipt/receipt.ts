@@ -33,4 +33,3 @@ export const receiptSchema = z.object({
 });
 
 export type Receipt = z.infer<typeof receiptSchema>;
-export type ReceiptItem = z.infer<typeof receiptItemSchema>;
