@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
 
+import { i18n } from '@/lib/i18n';
 import type { Notifier } from '@/lib/services/notifier';
 
 const CHANNEL_ID = 'daily-reminder';
@@ -8,7 +8,7 @@ const CHANNEL_ID = 'daily-reminder';
 /** Android 13 and later show no permission prompt until a channel exists. A no-op on iOS. */
 async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('pet:reminder.title'),
+    name: i18n.t('pet:reminder.title'),
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 }
