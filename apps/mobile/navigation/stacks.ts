@@ -14,6 +14,7 @@ import { phraseRoutes } from './routes/phrase-routes';
 import { receiptRoutes } from './routes/receipt-routes';
 import { settingsRoutes } from './routes/settings-routes';
 import { signInRoutes } from './routes/sign-in-routes';
+import { renderScreenLayout } from './screen-layout';
 
 /** Screens draw their own `TitleBar`. */
 const screenOptions = { headerShown: false };
@@ -24,6 +25,7 @@ const OnboardingStack = createNativeStackNavigator({ screenOptions, screens: onb
 
 const AccountStack = createNativeStackNavigator({
   screenOptions,
+  screenLayout: renderScreenLayout,
   screens: {
     Tabs: MainTabs,
     ...logRoutes,

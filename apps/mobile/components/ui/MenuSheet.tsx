@@ -29,7 +29,7 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps): ReactElemen
   }
 
   return (
-    <Sheet {...sheetProps} hasFade={false}>
+    <Sheet {...sheetProps}>
       <ListSection>
         {items.map((item) => (
           <ListRow

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 
 import { IsLockedContext } from '@/hooks/lock/use-is-locked';
 
@@ -18,6 +19,8 @@ function renderSheet({ isLocked }) {
 }
 
 describe('Sheet', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   it('shows its content while the app is unlocked', async () => {
     await renderSheet({ isLocked: false });
 
@@ -28,5 +31,15 @@ describe('Sheet', () => {
     await renderSheet({ isLocked: true });
 
     expect(screen.queryByText('$12.50', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it.each([
+    ['android', false],
+    ['ios', true],
+  ])('on %s, sets Modal visible to %s while locked', async (os, expectedVisible) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    await renderSheet({ isLocked: true });
+
+    expect(screen.UNSAFE_getByType(Modal).props.visible).toBe(expectedVisible);
   });
 });

@@ -1,7 +1,15 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
 import { radii, spacing } from '@/theme/tokens';
@@ -26,71 +34,78 @@ interface SheetProps {
   /** Pass false, with `isFullHeight`, when the content scrolls itself. */
   isScrollable?: boolean;
   isFullHeight?: boolean;
-  /** iOS cannot present a screen during a fade-out, so a sheet that opens one passes false. */
-  hasFade?: boolean;
   children: ReactNode;
 }
 
-/** The bottom sheet, and the app's only use of `Modal`, which would cover the lock screen. */
-export function Sheet({
-  isVisible,
+/** The bottom sheet, and the app's only use of `Modal`. */
+export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
+  const isLocked = useIsLocked();
+  // Android draws a Modal above the lock cover. iOS draws it below, and dismissing two nested
+  // Modals at once can leave the outer one presented there, blocking every touch.
+  const isDismissedByLock = isLocked && Platform.OS !== 'ios';
+
+  return (
+    <Modal
+      visible={isVisible && !isDismissedByLock}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isLocked ? 'none' : 'fade'}
+      onRequestClose={panelProps.onClose}
+    >
+      {/* A Modal fills the window, so the insets of a modal screen under it do not apply. */}
+      <SafeAreaProvider>{!isLocked && <SheetPanel {...panelProps} />}</SafeAreaProvider>
+    </Modal>
+  );
+}
+
+function SheetPanel({
   title,
   onClose,
   action,
   footer,
   isScrollable = true,
   isFullHeight = false,
-  hasFade = true,
   children,
-}: SheetProps): ReactElement {
+}: Omit<SheetProps, 'isVisible'>): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const isLocked = useIsLocked();
 
   return (
-    <Modal
-      visible={isVisible && !isLocked}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={hasFade && !isLocked ? 'fade' : 'none'}
-      onRequestClose={onClose}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.backdrop }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.fill, { backgroundColor: colors.backdrop }]}
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={onClose}
+        style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.xl }]}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          isFullHeight && styles.fill,
+          { backgroundColor: colors.screen, paddingBottom: insets.bottom },
+          !isMotionReduced && SLIDE_IN,
+        ]}
       >
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={onClose}
-          style={[!isFullHeight && styles.fill, { minHeight: insets.top + spacing.xl }]}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            isFullHeight && styles.fill,
-            { backgroundColor: colors.screen, paddingBottom: insets.bottom },
-            !isMotionReduced && SLIDE_IN,
-          ]}
-        >
-          <TitleBar title={title} leading="close" onLeadingPress={onClose} actions={action} />
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, styles.scrollContent]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, isFullHeight && styles.fill]}>{children}</View>
-          )}
-          {Boolean(footer) && <View style={[styles.content, styles.scrollContent]}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+        <TitleBar title={title} leading="close" onLeadingPress={onClose} actions={action} />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, styles.scrollContent]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, isFullHeight && styles.fill]}>{children}</View>
+        )}
+        {Boolean(footer) && <View style={[styles.content, styles.scrollContent]}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
