@@ -79,7 +79,7 @@ export function LogEditor({ viewModel }: { viewModel: LogViewModel }): ReactElem
       )}
       {viewModel.isChatMounted && (
         <View style={mode === 'chat' ? styles.chat : styles.hidden}>
-          <ChatPanel />
+          <ChatPanel onUnsavedInputChange={viewModel.setHasChatInput} />
         </View>
       )}
       {mode === 'detailed' && (

@@ -7,9 +7,11 @@ import { createRateInput } from '@tallypaw/domain/logging/rate-input';
 import { formatPlainAmount } from '@tallypaw/domain/money/amount';
 import type { CurrencyCode } from '@tallypaw/domain/money/currency';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useAccountSession, useProfile, useToday } from '@/hooks/account/use-account';
+import { useConfirm } from '@/hooks/ui/use-confirm';
 import { useMoneyFormat } from '@/hooks/ui/use-money-format';
 import { useServices } from '@/hooks/use-services';
 import { createKeypadStore, type KeypadStore } from '@/stores/keypad-store';
@@ -30,6 +32,8 @@ export interface LogViewModel {
   isSaving: boolean;
   hasSaveFailed: boolean;
   selectMode: (mode: LogMode) => void;
+  setHasChatInput: (hasChatInput: boolean) => void;
+  /** Asks first when another mode holds input that the save would drop. */
   saveEntry: (draft: EntryDraft) => void;
   submitForm: () => void;
   /** Returns from the Saved view with the typed values intact. */
@@ -39,6 +43,8 @@ export interface LogViewModel {
 
 /** The entry with `copyEntryId` prefills Detailed mode for "Log again". */
 export function useLogViewModel(copyEntryId: string | undefined): LogViewModel {
+  const { t } = useTranslation(['log', 'common']);
+  const confirm = useConfirm();
   const session = useAccountSession();
   const [copiedEntry] = useState(() => (copyEntryId ? session.findEntry(copyEntryId) : undefined));
   const profile = useProfile();
@@ -48,6 +54,7 @@ export function useLogViewModel(copyEntryId: string | undefined): LogViewModel {
   const { saveState, saveEntry, resumeEditing } = useSaveEntry();
   const [mode, setMode] = useState<LogMode>(copiedEntry ? 'detailed' : 'simple');
   const [isChatMounted, setIsChatMounted] = useState(false);
+  const [hasChatInput, setHasChatInput] = useState(false);
   const [keypadStore] = useState(createKeypadStore);
 
   function createEmptyValues(currency: CurrencyCode): EntryFormValues {
@@ -100,9 +107,35 @@ export function useLogViewModel(copyEntryId: string | undefined): LogViewModel {
     setMode(selectedMode);
   }
 
+  /** Detailed's amount and category do not count, because a keypad save has its own. */
+  function hasTypedDetails(): boolean {
+    const { note, items, date, paymentMethod, isRefund } = form.getValues();
+    return note !== '' || items.length > 0 || date !== today || paymentMethod !== null || isRefund;
+  }
+
+  function findDroppedInput(): 'chat' | 'detailed' | 'both' | null {
+    const dropsDetails = mode !== 'detailed' && hasTypedDetails();
+    if (hasChatInput) return dropsDetails ? 'both' : 'chat';
+    return dropsDetails ? 'detailed' : null;
+  }
+
+  async function confirmAndSave(draft: EntryDraft): Promise<void> {
+    const droppedInput = findDroppedInput();
+    const isConfirmed =
+      droppedInput === null ||
+      (await confirm({
+        title: t('droppedInput.title'),
+        message: t(`droppedInput.${droppedInput}`),
+        confirmLabel: t('droppedInput.confirm'),
+        cancelLabel: t('common:discardChanges.keepEditing'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) saveEntry(draft);
+  }
+
   function submitForm(): void {
     void form.handleSubmit(
-      (fields) => saveEntry({ ...fields, mode: 'detailed' }),
+      (fields) => confirmAndSave({ ...fields, mode: 'detailed' }),
       () => haptics.play('error'),
     )();
   }
@@ -122,7 +155,8 @@ export function useLogViewModel(copyEntryId: string | undefined): LogViewModel {
     isSaving: saveState.status === 'saving',
     hasSaveFailed: saveState.status === 'failed',
     selectMode,
-    saveEntry,
+    setHasChatInput,
+    saveEntry: (draft) => void confirmAndSave(draft),
     submitForm,
     resumeEditing,
     startNewEntry,
