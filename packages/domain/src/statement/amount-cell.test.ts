@@ -26,6 +26,11 @@ describe('parseAmountCell', () => {
   it.each([
     ['CHF 5.00', 'CHF'],
     ['£5.00', 'GBP'],
+    ['Ł5.00', 'GBP'],
+    ['｣5.00', 'GBP'],
+    ['US$5.00', 'USD'],
+    ['R$ 5,00', 'BRL'],
+    ['5,00 zł', null],
     ['$5.00', null],
   ])('reads the currency of %s as %s', (text, currency) => {
     expect(parseAmountCell(text).currency).toBe(currency);

@@ -21,18 +21,35 @@ const FLOAT_ARTEFACT_DIGIT_COUNT = 8;
 
 const AMOUNT_SHAPE = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
 const SCIENTIFIC_NOTATION = /\b\d([.,]\d+)?e[+-]0?\d$/;
-const CURRENCY_SYMBOL = /(?:\b[a-z]{1,3})?\$|[£¢¤¥\u20a0-\u20bf฿\\円元원\ufffd]/g;
-/** A lone "ł" is the pound sign's byte as Central European code pages show it. */
+const CURRENCY_SYMBOL =
+  /(?:\b[a-z]{1,3})?\$|(?<![a-z])z?ł(?![a-z])|[£¢¤¥\u20a0-\u20bf฿\\円元원」]/g;
 const CURRENCY_ABBREVIATION =
-  /^(kr|z?ł|zl|ft|kc|lei|rs|rp|rm|r|s?fr|tl|kn|ksh|rmb|euros?|руб|р|грн|лв|đ)$/;
-const CURRENCY_BY_SYMBOL: [string, CurrencyCode][] = [
-  ['€', 'EUR'],
-  ['£', 'GBP'],
-  ['₹', 'INR'],
-  ['₩', 'KRW'],
-  ['円', 'JPY'],
-];
+  /^(kr|zl|ft|kc|lei|rs|rp|rm|r|s?fr|tl|kn|ksh|rmb|euros?|руб|р|грн|лв|đ)$/;
+/** Symbols of exactly one currency, after `foldText`. "$" and "¥" have several. */
+const CURRENCY_BY_SYMBOL: Record<string, CurrencyCode> = {
+  '€': 'EUR',
+  '£': 'GBP',
+  // The byte of "£" in Windows-1252 is "Ł" in ISO-8859-2 and "｣" in Shift_JIS. A file with no other
+  // non-ASCII byte is equally valid in all three.
+  ł: 'GBP',
+  '」': 'GBP',
+  '₹': 'INR',
+  '₩': 'KRW',
+  円: 'JPY',
+  us$: 'USD',
+  ca$: 'CAD',
+  au$: 'AUD',
+  nz$: 'NZD',
+  hk$: 'HKD',
+  r$: 'BRL',
+};
 const GROUPED_INTEGER = /^(\d*|\d{1,3}([.,]\d{2,3})*[.,]\d{3})$/;
+
+/** Returns the currency that the first symbol in `text` identifies, or null. */
+export function findSymbolCurrency(text: string): CurrencyCode | null {
+  const [symbol = ''] = foldText(text).match(CURRENCY_SYMBOL) ?? [];
+  return CURRENCY_BY_SYMBOL[symbol] ?? null;
+}
 
 function expandExponent(numberText: string): string {
   const decimalText = new Big(numberText.replace(',', '.')).toFixed();
@@ -54,7 +71,7 @@ export function parseAmountCell(text: string): AmountCell | null {
     numberText: digits.replace(/['’ ]/g, ''),
     isNegative: /[-▲△]|\(.*\)/.test(affixes.replace(/\([a-z]+\)/, '')),
     direction: null,
-    currency: CURRENCY_BY_SYMBOL.find(([symbol]) => affixes.includes(symbol))?.[1] ?? null,
+    currency: findSymbolCurrency(affixes),
   };
   for (const word of affixes.replace(CURRENCY_SYMBOL, ' ').match(/[^\s()+▲△'"=*-]+/g) ?? []) {
     const code = word.toUpperCase();
@@ -85,7 +102,7 @@ export function detectDecimalMark(cells: AmountCell[]): DecimalMark | null {
   return marks.filter((mark) => mark === ',').length * 2 > marks.length ? ',' : '.';
 }
 
-/** Converts the unsigned amount. Separators that contradict `decimalMark` are an error, never a guess. */
+/** Converts the unsigned amount. Separators that contradict `decimalMark` are an error, not reinterpreted. */
 export function convertCellToMinor(
   { numberText }: AmountCell,
   decimalMark: DecimalMark,

@@ -7,6 +7,9 @@ const DEBIT_MARKER =
 const CREDIT_MARKER =
   /^(\+|c|cr|k|crdt|cred|credit|kredit|credito|haber|h|haben|bij|i|in|inflow|income|deposit|refund|return|reversal|abono|ingreso|receita|entrada|revenu|einnahme|gutschrift|accredito|entrata|uznanie|收入|贷|贷 cr|収入|入金|입금|доход|пополнение)s?$/;
 
+/** Precedes the marker in a transaction type such as "ACH_CREDIT" or "Money out". */
+const TYPE_QUALIFIER = /^(ach|bank|cash|direct|funds|misc|money|paid|pos|transfer|wire)[ _-]/i;
+
 /** Wording that implies money coming in, wherever it appears in a row. */
 const CREDIT_WORDING =
   /thank you|payment received|pagamento recebido|paiement recu|\b(refund|return|reversal|cashback|salary|payroll|deposit|top-?up|income|interest (paid|earned)|gutschrift|gehalt|lohn|salaire|remboursement|nomina|salario|estorno|stipendio|salaris)\b|給与|返金|退款|退货|还款/;
@@ -24,10 +27,12 @@ export function parseDirectionMarker(text: string): Direction | null {
 export function createIndicatorReader(columnTexts: string[]): (text: string) => Direction | null {
   const isCardStatement = columnTexts.some((text) => /^(purchase|sale|charge)s?$/i.test(text));
   return (text) =>
-    isCardStatement && /^payments?$/i.test(text) ? 'credit' : parseDirectionMarker(text);
+    isCardStatement && /^payments?$/i.test(text)
+      ? 'credit'
+      : parseDirectionMarker(text.replace(TYPE_QUALIFIER, ''));
 }
 
-/** Returns the direction that a row's wording suggests. It is evidence about the file, not a verdict on the row. */
+/** Returns the direction that a row's wording suggests. It only contributes to the file's `expenseSign`. */
 export function findDirectionWording(text: string): Direction | null {
   const foldedText = foldText(text);
   if (CREDIT_WORDING.test(foldedText)) return 'credit';

@@ -7,6 +7,7 @@ import {
   type Direction,
 } from './direction-terms';
 import type { HeaderRole } from './header-terms';
+import { isPaymentMethodColumn } from './label-columns';
 import type { ColumnMapping, ExpenseSign } from './statement-mapping';
 import { getColumnTexts, type StatementTable } from './statement-table';
 
@@ -29,7 +30,12 @@ function getRowWording(cells: string[], mapping: ColumnMapping): Direction | nul
   return markers.find(Boolean) ?? findDirectionWording(cells.join(' '));
 }
 
-function listSignedRows(table: StatementTable, mapping: ColumnMapping): SignedRow[] {
+function listSignedRows(
+  table: StatementTable,
+  columns: ColumnProfile[],
+  mapping: ColumnMapping,
+): SignedRow[] {
+  const methodIndexes = columns.filter(isPaymentMethodColumn).map(({ index }) => index);
   const rows = sampleRows(table.rows);
   const indicatorTexts = getColumnTexts(rows, mapping.indicatorColumn);
   const readIndicator = createIndicatorReader(indicatorTexts);
@@ -37,11 +43,8 @@ function listSignedRows(table: StatementTable, mapping: ColumnMapping): SignedRo
     const amount = parseAmountCell(cells[mapping.amountColumn] ?? '');
     if (!amount || !cells[mapping.dateColumn]) return [];
     const marker = amount.direction ?? readIndicator(indicatorTexts[index] ?? '');
-    return {
-      isNegative: amount.isNegative,
-      marker,
-      wording: getRowWording(cells, mapping),
-    };
+    const wordingCells = cells.map((cell, column) => (methodIndexes.includes(column) ? '' : cell));
+    return { isNegative: amount.isNegative, marker, wording: getRowWording(wordingCells, mapping) };
   });
 }
 
@@ -57,13 +60,15 @@ function getSignFromTypeColumn(
   mapping: ColumnMapping,
 ): ExpenseSign | null {
   const amounts = columns[mapping.amountColumn]?.amounts ?? [];
-  const typeColumn = columns.find(
-    ({ index, indicatorRatio, texts }) =>
-      indicatorRatio === 1 &&
-      texts.every((text) => text.length > 1) &&
-      index !== mapping.descriptionColumns[0] &&
-      index !== mapping.categoryColumn,
-  );
+  const typeColumn = columns
+    .filter((column) => !isPaymentMethodColumn(column))
+    .find(
+      ({ index, indicatorRatio, texts }) =>
+        indicatorRatio === 1 &&
+        texts.every((text) => text.length > 1) &&
+        index !== mapping.descriptionColumns[0] &&
+        index !== mapping.categoryColumn,
+    );
   const signs = typeColumn?.texts.flatMap((text, row): ExpenseSign[] => {
     const amount = amounts[row];
     if (!amount) return [];
@@ -90,17 +95,21 @@ export function inferExpenseSign(
   columns: ColumnProfile[],
   mapping: ColumnMapping,
 ): ExpenseSign {
-  const rows = listSignedRows(table, mapping);
+  const rows = listSignedRows(table, columns, mapping);
   const hasLabels = getColumnTexts(table.rows, mapping.indicatorColumn).some(
     (text) => text.length > 6,
   );
   const markerSign = getSignFromMarkers(rows, hasLabels) ?? getSignFromTypeColumn(columns, mapping);
   if (markerSign) return markerSign;
 
-  const hasRole = (role: HeaderRole): number =>
+  const getRoleScore = (role: HeaderRole): number =>
     Number(columns.some(({ roles }) => roles.includes(role)));
   const accountTypeScore =
-    Math.max(hasRole('balance'), hasRole('bankAccount')) - hasRole('cardAccount');
+    Math.max(getRoleScore('balance'), getRoleScore('bankAccount')) - getRoleScore('cardAccount');
+  if (accountTypeScore <= 0 && !rows.some(({ isNegative }) => isNegative)) {
+    // A list of unsigned amounts is spending, even when it includes a salary or a refund.
+    return getRatio(rows, ({ wording }) => wording === 'credit') > 0.5 ? 'negative' : 'positive';
+  }
   const majorityScore = 2 * getRatio(rows, ({ isNegative }) => isNegative) - 1;
   const score =
     PRIOR_WEIGHT +

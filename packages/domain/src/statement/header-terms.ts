@@ -33,6 +33,7 @@ const PATTERN_BY_ROLE = {
     /member|holder|inhaber|^account|^user|^card\b|^(konto|bank) ?name|titular|titulaire|利用者|paid by/,
   currency:
     /currency|\bccy\b|w.{0,3}hrung|devise|moneda|moeda|divisa|valuta|waluta|\bmena\b|munt|devizanem|валюта|通貨|币种/,
+  paymentMethod: /method|paid (with|using|via)|payment mode/,
   category: /categor|kategor|カテゴリ/,
   status: /^(status|state|etat|estado|stato|статус)$|transaction status/,
   cardAccount: /card ?(member|holder|no|number)|merchant|利用金額|利用店/,

@@ -69,6 +69,11 @@ describe('direction', () => {
       [300, -400],
     ],
     [
+      'a type column with two-word markers',
+      [`${HEADER};Type`, '2026-03-14;Lunch;3.00;Money out', '2026-03-15;Acme;4.00;ACH_CREDIT'],
+      [300, -400],
+    ],
+    [
       'debit and credit columns',
       ['Date,Details,Paid in,Paid out', '2026-03-14,Lunch,,3.00', '2026-03-15,Acme,4.00,'],
       [300, -400],
@@ -99,7 +104,36 @@ describe('direction', () => {
   });
 });
 
+describe('unsigned amounts', () => {
+  it('are spending beside one row whose wording suggests income', async () => {
+    const lines = [HEADER, '2026-03-14;Lunch;3.00', '2026-03-15;Bottle deposit;4.00'];
+    expect(await readSpendAmounts(lines)).toEqual([300, 400]);
+  });
+
+  it.each([
+    ['heading', 'Payment method', 'Debit'],
+    ['content', 'Type', 'Cash'],
+  ])('ignore "Credit" in a column whose %s shows a payment method', async (_, name, method) => {
+    const lines = [
+      `${HEADER};${name}`,
+      '2026-03-14;Lunch;3.00;Credit',
+      '2026-03-15;Taxi;4.00;Credit',
+      `2026-03-16;Tea;5.00;${method}`,
+    ];
+    expect(await readSpendAmounts(lines)).toEqual([300, 400, 500]);
+  });
+});
+
 describe('columns', () => {
+  it('does not take a fee column for money coming in', async () => {
+    const { skippedRows } = await readStatement([
+      `${HEADER};Fee`,
+      '2026-03-14;Lunch;-3.00;',
+      '2026-03-15;Account;;-2.00',
+    ]);
+    expect(skippedRows).toMatchObject([{ line: 3, reason: 'missingAmount' }]);
+  });
+
   it('prefers the purchase date to the posting date', async () => {
     const mapping = await inferStatementMapping([
       'Posted Date,Transaction Date,Amount',
@@ -145,12 +179,16 @@ describe('columns', () => {
       (await inferStatementMapping(['Date,Payee,Amount (CHF)', '2026-03-14,Lunch,-3.00'])).currency,
     ).toBe('CHF');
   });
+});
 
-  it('reads a header in an unknown language by content', async () => {
-    const { transactions, skippedRows } = await readStatement([
-      'Tarehe,Maelezo,Kiasi',
-      '2026-03-14,Duka,-3.00',
-    ]);
-    expect([transactions[0].description, skippedRows]).toEqual(['Duka', []]);
+describe('a header in an unknown language', () => {
+  const lines = ['Tarehe,Maelezo,Kiasi', '2026-03-14,Duka,-3.00'];
+
+  it('is mapped by the content of its columns', async () => {
+    expect((await readStatement(lines)).transactions[0].description).toBe('Duka');
+  });
+
+  it('is not listed as a skipped row', async () => {
+    expect((await readStatement(lines)).skippedRows).toEqual([]);
   });
 });

@@ -2,7 +2,12 @@ import { getMinorDigits, isKnownCurrency, type CurrencyCode } from '../money/cur
 import type { DecimalMark } from '../money/decimal-text';
 import { mapInSlices } from '../scheduling/map-in-slices';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
-import { detectDecimalMark, parseAmountCell, type AmountCell } from './amount-cell';
+import {
+  detectDecimalMark,
+  findSymbolCurrency,
+  parseAmountCell,
+  type AmountCell,
+} from './amount-cell';
 import { profileColumns, type ColumnProfile } from './column-profile';
 import { findDateOrders } from './date-order';
 import { inferExpenseSign } from './expense-sign';
@@ -18,11 +23,11 @@ import { StatementError } from './statement-error';
 import type { ColumnMapping, StatementMapping } from './statement-mapping';
 import { getColumnTexts, type StatementTable } from './statement-table';
 
-/** Returns the code in a heading such as "Amount (EUR)". */
+/** Returns the currency in a heading such as "Amount (EUR)" or "Betrag €". */
 function getHeaderCurrency(table: StatementTable, columnIndex: number): CurrencyCode | null {
   const headerText = table.header?.cells[columnIndex] ?? '';
   const code = headerText.match(/\b[A-Z]{3}\b/g)?.find(isKnownCurrency);
-  return code ?? parseAmountCell(`0${/[€£₹₩円]/.exec(headerText)?.[0] ?? ''}`)?.currency ?? null;
+  return code ?? findSymbolCurrency(headerText);
 }
 
 function inferColumns(table: StatementTable, columns: ColumnProfile[]): ColumnMapping {

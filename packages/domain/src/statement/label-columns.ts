@@ -1,6 +1,6 @@
 import { findBestColumn, getRatio, sumRoleWeights, type ColumnProfile } from './column-profile';
 
-const MIN_INDICATOR_SHARE = 0.6;
+const MIN_INDICATOR_RATIO = 0.6;
 const MIN_SCORE = 0.01;
 const MAX_DESCRIPTION_COLUMN_COUNT = 3;
 
@@ -56,6 +56,12 @@ export function findDescriptionColumns(columns: ColumnProfile[]): ColumnProfile[
     .map(({ column }) => column);
 }
 
+/** Whether "Credit" and "Debit" in `column` name the card that paid, not a direction. */
+export function isPaymentMethodColumn({ roles, texts }: ColumnProfile): boolean {
+  const hasText = (pattern: RegExp): boolean => texts.some((text) => pattern.test(text));
+  return roles.includes('paymentMethod') || (hasText(/^cash$/i) && hasText(/^(credit|debit)$/i));
+}
+
 /** Finds a column of debit and credit markers. Amounts that carry their own sign need none. */
 export function findIndicatorColumn(
   columns: ColumnProfile[],
@@ -64,12 +70,13 @@ export function findIndicatorColumn(
   if (amountColumn.amounts.some((amount) => amount?.isNegative)) return null;
   return findBestColumn(columns, (column) => {
     const isLabel =
+      isPaymentMethodColumn(column) ||
       sumRoleWeights(column, { status: 1, description: 1, payee: 1, category: 1, holder: 1 }) > 0;
     // A constant "-" or "C" is a placeholder or a status code, unless the heading says otherwise.
     const isPlaceholder =
       column.filledRatio === 0 ||
       (!column.roles.includes('credit') && column.texts.every((text) => /^[cik]$/i.test(text)));
-    const isIndicator = column.indicatorRatio >= column.filledRatio * MIN_INDICATOR_SHARE;
+    const isIndicator = column.indicatorRatio >= column.filledRatio * MIN_INDICATOR_RATIO;
     if (isLabel || isPlaceholder || !isIndicator || column.indicatorRatio === 0) return 0;
     // A balance can have a marker column of its own, so the nearer column wins.
     const distance = Math.abs(column.index - amountColumn.index - 0.1);

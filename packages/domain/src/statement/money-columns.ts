@@ -6,7 +6,7 @@ export interface MoneyColumns {
   credit: ColumnProfile | null;
 }
 
-const MIN_NUMBER_SHARE = 0.5;
+const MIN_NUMBER_RATIO = 0.5;
 const MIN_PAIR_COVERAGE = 0.8;
 
 function getCoverage({ amounts }: ColumnProfile): number {
@@ -20,19 +20,19 @@ function getPairCoverage(left: ColumnProfile, right: ColumnProfile): number {
 
 function isNumberColumn(column: ColumnProfile): boolean {
   const isDateColumn = column.dateRatio > column.filledRatio / 2;
-  return !isDateColumn && column.numberRatio >= column.filledRatio * MIN_NUMBER_SHARE;
+  return !isDateColumn && column.numberRatio >= column.filledRatio * MIN_NUMBER_RATIO;
 }
 
 /** Whether `column` changes from row to row by the amount in another column, in either row order. */
 function isRunningBalance(column: ColumnProfile, columns: ColumnProfile[]): boolean {
   const balances = column.values;
   const otherColumns = columns.filter((other) => other !== column);
-  const isExplained = balances.slice(1).map((balance, row) => {
+  const matchesAmountByRow = balances.slice(1).map((balance, row) => {
     const change = Math.abs(balance - (balances[row] ?? NaN));
     const isChange = (value = NaN): boolean => Math.abs(value) === change;
     return otherColumns.some(({ values }) => isChange(values[row]) || isChange(values[row + 1]));
   });
-  return getRatio(isExplained, Boolean) > 0.6;
+  return getRatio(matchesAmountByRow, Boolean) > 0.6;
 }
 
 /** Scores cell content: money has decimals, signs or symbols; identifiers are long, padded or constant. */
@@ -89,10 +89,13 @@ function findNamedPair(columns: ColumnProfile[], bestColumn: ColumnProfile): Mon
   return isSelected || isComplete ? { amount, credit } : null;
 }
 
-/** Finds neighbouring columns of which each row fills exactly one. */
+/** Finds neighbouring columns of which each row fills exactly one. A fee column is not a credit column. */
 function findUnnamedPair(columns: ColumnProfile[]): MoneyColumns | null {
   const candidates = columns.filter(
-    (column) => getCoverage(column) > 0 && scoreMoneyContent(column) >= 0,
+    (column) =>
+      getCoverage(column) > 0 &&
+      scoreMoneyContent(column) >= 0 &&
+      !column.roles.includes('otherNumber'),
   );
   for (const left of candidates) {
     const right = candidates.find(({ index }) => index === left.index + 1);

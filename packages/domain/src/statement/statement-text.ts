@@ -1,13 +1,8 @@
 import { TextDecoder } from '@kayahr/text-encoding';
 import chardet from 'chardet';
 
-import { mapInSlices } from '../scheduling/map-in-slices';
-import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { assertStatementSize, StatementError, type StatementErrorCode } from './statement-error';
 
-/** chardet makes dozens of passes over its input, so a whole file would block the thread. */
-const ENCODING_SAMPLE_BYTE_COUNT = 4096;
-const CHUNK_BYTE_COUNT = 16_384;
 const SIGNATURE_BYTE_COUNT = 16;
 
 const BINARY_SIGNATURES: [RegExp, StatementErrorCode][] = [
@@ -16,6 +11,8 @@ const BINARY_SIGNATURES: [RegExp, StatementErrorCode][] = [
   [/^(\xff\xd8\xff|\x89PNG|GIF8|.{4}ftyp|RIFF.{4}WEBP)/s, 'image'],
   [/^(\xff\xfe\0\0|\0\0)/, 'notText'],
 ];
+/** Labels that chardet returns and `TextDecoder` rejects. */
+const UNSUPPORTED_ENCODING = /^(UTF-32|ISO-2022-(KR|CN))/;
 const OTHER_TEXT_FORMAT = /^\s*(<[?!a-z]|OFXHEADER|!Type:|!Account|\{\\rtf|\{\s*"|\[\s*\{)/i;
 
 function assertNotBinaryFormat(bytes: Uint8Array): void {
@@ -24,39 +21,14 @@ function assertNotBinaryFormat(bytes: Uint8Array): void {
   if (match) throw new StatementError(match[1]);
 }
 
-function splitIntoChunks(bytes: Uint8Array): Uint8Array[] {
-  return Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTE_COUNT) }, (_, index) =>
-    bytes.subarray(index * CHUNK_BYTE_COUNT, (index + 1) * CHUNK_BYTE_COUNT),
-  );
-}
-
-/** Returns the bytes around the first non-ASCII byte, since ASCII fits every encoding. */
-async function getEncodingSample(bytes: Uint8Array): Promise<Uint8Array> {
-  const offsets = await mapInSlices(splitIntoChunks(bytes), (chunk, chunkIndex) => {
-    const index = chunk.findIndex((byte) => byte > 0x7f);
-    return index < 0 ? null : chunkIndex * CHUNK_BYTE_COUNT + index;
-  });
-  const start = offsets.find((offset) => offset !== null) ?? 0;
-  // An even offset keeps two-byte code units aligned.
-  const sampleStart = Math.max(0, start - (start % 2) - ENCODING_SAMPLE_BYTE_COUNT / 2);
-  return bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTE_COUNT);
-}
-
 /** Decodes a picked file to text with "\n" line endings. Throws StatementError when it is not CSV text. */
-export async function decodeStatementText(bytes: Uint8Array): Promise<string> {
+export function decodeStatementText(bytes: Uint8Array): string {
   assertStatementSize(bytes.length);
   assertNotBinaryFormat(bytes);
 
-  const encoding = chardet.detect(await getEncodingSample(bytes));
-  if (encoding === null || /^(UTF-32|ISO-2022-(KR|CN))/.test(encoding)) {
-    throw new StatementError('notText');
-  }
-  await yieldToEventLoop();
-  const decoder = new TextDecoder(encoding);
-  const parts = await mapInSlices(splitIntoChunks(bytes), (chunk) =>
-    decoder.decode(chunk, { stream: true }),
-  );
-  const text = parts.join('').replace(/\r{1,2}\n|\r/g, '\n');
+  const encoding = chardet.detect(bytes);
+  if (encoding === null || UNSUPPORTED_ENCODING.test(encoding)) throw new StatementError('notText');
+  const text = new TextDecoder(encoding).decode(bytes).replace(/\r{1,2}\n|\r/g, '\n');
 
   if (!/[^\s,;"]/.test(text)) throw new StatementError('empty');
   if (text.slice(0, SIGNATURE_BYTE_COUNT).includes('\0')) throw new StatementError('notText');
