@@ -4,9 +4,10 @@ import { findBuiltInCategory } from '@tallypaw/domain/suggestion/built-in-catego
 import { splitWords } from '@tallypaw/domain/suggestion/words';
 
 import type { Segment } from './split-purchases';
-import { createWordSet, joinTokens } from './token';
+import { joinTokens } from './token';
+import { createWordSet } from './word-patterns';
 
-/** Frequent words that are long enough for one typing error to leave them unmistakable. */
+/** Frequent words that are long enough to stay unambiguous at an edit distance of 1. */
 const CORRECTABLE_WORDS = createWordSet(`
   groceries grocery supermarket vegetables restaurant breakfast dinner coffee cappuccino espresso
   sandwich burrito takeaway starbucks mcdonalds chipotle parking petrol gasoline mortgage electricity
@@ -37,7 +38,7 @@ function correctSpelling(note: string): string {
     .join(' ');
 }
 
-/** Settles everyday words whose meaning depends on the price or on words that the table drops. */
+/** Resolves words whose meaning depends on the price or on words that the table drops. */
 function resolveHomonym(
   note: string,
   segment: Segment,

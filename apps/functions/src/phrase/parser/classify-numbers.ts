@@ -5,20 +5,14 @@ import {
 import type Big from 'big.js';
 
 import { hasDescription, isFillerToken } from './filler-words';
-import {
-  createAlternation,
-  createWordSet,
-  isNumberToken,
-  joinTokens,
-  type NumberToken,
-  type Token,
-} from './token';
+import { isNumberToken, joinTokens, type NumberToken, type Token } from './token';
+import { createAlternation, createWordSet } from './word-patterns';
 
 const MAX_BARE_COUNT = 12;
 const MAX_HEAD_COUNT = 4;
 
 /** A number before one of these is a measure or a count, whatever its size. */
-const UNIT_WORDS = createWordSet(`
+export const UNIT_WORDS = createWordSet(`
   % percent st nd rd th g gram grams kg kgs kilo kilos lb lbs pound pounds oz ounce ounces ml
   l litre litres liter liters gal gallon gallons km mile miles inch inches ft gb tb mg min mins
   minute minutes h hr hrs hour hours day days night nights week weeks month months year years yr

@@ -16,7 +16,7 @@ function trimFiller(tokens: readonly Token[]): Token[] {
   return tokens.slice(firstIndex, lastIndex + (hasTrailingWord ? 2 : 1));
 }
 
-/** Splits `tokens` into the stretches of text between the amount, dates and times. */
+/** Splits `tokens` into the token runs between the amount, dates and times. */
 function splitRuns({ tokens, amount }: Segment): Token[][] {
   const runs: Token[][] = [[]];
   for (const token of tokens) {

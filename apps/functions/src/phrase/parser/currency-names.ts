@@ -1,6 +1,6 @@
 import { isKnownCurrency, type CurrencyCode } from '@tallypaw/domain/money/currency';
 
-import { createWordSet } from './token';
+import { createWordSet } from './word-patterns';
 
 /** Names and symbols, with their currencies. A shared name means the user's own, else the first. */
 const NAMES_AND_CODES: [names: string, codes: string][] = [

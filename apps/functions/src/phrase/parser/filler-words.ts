@@ -1,6 +1,7 @@
-import { createWordSet, type Token } from './token';
+import type { Token } from './token';
+import { createWordSet } from './word-patterns';
 
-/** Words that tell of spending without saying on what. */
+/** Words that describe neither a product nor a merchant. */
 const FILLER_WORDS = createWordSet(`
   a about actually add added again ago all already altogether an another approx approximately
   around at ate back be been bill blew both bought buy by came card cash charge charged come comes

@@ -1,6 +1,7 @@
 import { hasDescription } from './filler-words';
 import type { Segment } from './split-purchases';
-import { createAlternation, joinTokens } from './token';
+import { joinTokens } from './token';
+import { createAlternation } from './word-patterns';
 
 const QUESTION = createAlternation(
   "how (?:much|many|are|is|am|do|did)\\b|what(?:'s|s| is| did| do| was| are| have| if)\\b",
@@ -16,7 +17,7 @@ const PLAN = createAlternation(
   "(?:remind me|i'll|i will|might|saving (?:up|for)|my budget|budget (?:to|for)|is due)\\b",
 );
 const SPENDING_VERB = /\b(bought|paid|spent|spend|purchased|ordered|cost|charged|gave|lent|sent)\b/;
-const SMALL_TALK = /\b(i|i'm|im|you|you're|we|we're|it's|my|see|meet|call)\b/;
+const CONVERSATION_WORD = /\b(i|i'm|im|you|you're|we|we're|it's|my|see|meet|call)\b/;
 const REFUND =
   /\b(refund(ed)?|reimbursed|money back|returned(?! (from|home|to))|got \S+( \S+)? back)\b/;
 
@@ -30,10 +31,14 @@ export function hasSpendingVerb({ tokens }: Segment): boolean {
   return SPENDING_VERB.test(joinTokens(tokens));
 }
 
-/** Returns whether `segment` reads as conversation with a number in it: "see you at 5". */
-export function isSmallTalk(segment: Segment): boolean {
+/** Returns whether `segment` is conversation that contains a number: "see you at 5". */
+export function isConversation(segment: Segment): boolean {
   const isPriced = segment.amount?.isMoney === true || hasSpendingVerb(segment);
-  return !isPriced && hasDescription(segment.tokens) && SMALL_TALK.test(joinTokens(segment.tokens));
+  return (
+    !isPriced &&
+    hasDescription(segment.tokens) &&
+    CONVERSATION_WORD.test(joinTokens(segment.tokens))
+  );
 }
 
 export function isRefund({ tokens }: Segment): boolean {

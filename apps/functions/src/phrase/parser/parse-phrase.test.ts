@@ -8,13 +8,14 @@ import { parsePhrase } from './parse-phrase';
 
 const CONTEXT = { today: '2027-03-21', currency: 'USD', isDayFirst: false };
 
-const parse = (text, context = {}) => parsePhrase(text, { ...CONTEXT, ...context });
-const parseAmounts = (text, context?) => parse(text, context).map(({ amountMinor }) => amountMinor);
+const parseText = (text, context = {}) => parsePhrase(text, { ...CONTEXT, ...context });
+const parseAmounts = (text, context?) =>
+  parseText(text, context).map(({ amountMinor }) => amountMinor);
 
 function listMisreadPhrases(fixtureName) {
   const lines = readFileSync(path.join(__dirname, 'fixtures', `${fixtureName}.jsonl`), 'utf8');
-  const readPriced = (text) =>
-    parse(text)
+  const listPricedPurchases = (text) =>
+    parseText(text)
       .filter(({ amountMinor }) => amountMinor !== null)
       .map(({ amountMinor, currency, categoryKey, date }) => ({
         amountMinor,
@@ -26,7 +27,10 @@ function listMisreadPhrases(fixtureName) {
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line))
-    .filter(({ text, expected }) => JSON.stringify(readPriced(text)) !== JSON.stringify(expected))
+    .filter(
+      ({ text, expected }) =>
+        JSON.stringify(listPricedPurchases(text)) !== JSON.stringify(expected),
+    )
     .map(({ text }) => text);
 }
 
@@ -48,7 +52,7 @@ describe('labelled phrases', () => {
 });
 
 describe('amounts', () => {
-  it('returns every purchase of a message (field case 20)', () => {
+  it('returns every purchase of a message', () => {
     expect(parseAmounts('metro 5, lunch 40, fruit 35')).toEqual([500, 4000, 3500]);
   });
 
@@ -73,6 +77,10 @@ describe('amounts', () => {
     ['1.200 euros rent', 120000],
     ['twelve fifty yen for ramen', 1250],
     ['lunch 12, no wait 13', 1300],
+    ['sweater 40 20% off', 4000],
+    ['3 pounds apples 6', 600],
+    ['dinner 40 with a 6 tip', 4600],
+    ['dinner 40 plus 20% tip', 4800],
   ])('reads %s as %i', (text, expected) => {
     expect(parseAmounts(text)).toEqual([expected]);
   });
@@ -90,33 +98,56 @@ describe('amounts', () => {
   });
 });
 
+describe('spoken digit pairs', () => {
+  it.each([
+    ['rent twelve fifty', 125000],
+    ['flight to Denver three eighty', 38000],
+    ['therapy session one fifty dollars', 15000],
+  ])('reads %s as hundreds', (text, expected) => {
+    expect(parseAmounts(text)).toEqual([expected]);
+  });
+
+  it.each([
+    ['hotel breakfast nine fifty', 950],
+    ['coffee at the hotel four fifty', 450],
+    ['hotel eighty nine ninety', 8990],
+    ['dentist nine dollars fifty', 950],
+  ])('reads %s as cents', (text, expected) => {
+    expect(parseAmounts(text)).toEqual([expected]);
+  });
+});
+
 describe('currencies', () => {
   it('uses the minor digits of the default currency', () => {
     expect(parseAmounts('ramen 900', { currency: 'JPY' })).toEqual([900]);
   });
 
   it('reads dollars as the default currency when that is a dollar', () => {
-    expect(parse('$5 coffee', { currency: 'CAD' })).toMatchObject([{ currency: 'CAD' }]);
+    expect(parseText('$5 coffee', { currency: 'CAD' })).toMatchObject([{ currency: 'CAD' }]);
   });
 
   it('reads dollars as USD otherwise', () => {
-    expect(parse('$5 coffee', { currency: 'EUR' })).toMatchObject([{ currency: 'USD' }]);
+    expect(parseText('$5 coffee', { currency: 'EUR' })).toMatchObject([{ currency: 'USD' }]);
   });
 });
 
 describe('dates', () => {
   it('follows the day-first order of the phone', () => {
-    expect(parse('lunch 14 on 3/2', { isDayFirst: true })).toMatchObject([{ date: '2027-02-03' }]);
+    expect(parseText('lunch 14 on 3/2', { isDayFirst: true })).toMatchObject([
+      { date: '2027-02-03' },
+    ]);
   });
 
   it('reads a date directly before a currency symbol', () => {
-    expect(parse('hotel March 3 $80')).toMatchObject([{ date: '2027-03-03', amountMinor: 8000 }]);
+    expect(parseText('hotel March 3 $80')).toMatchObject([
+      { date: '2027-03-03', amountMinor: 8000 },
+    ]);
   });
 
   it.each(['tickets for June 5 $80', 'hotel 200 next friday', 'hotel 200 on 2028-01-01'])(
     'uses today for the later event in %s',
     (text) => {
-      expect(parse(text)).toMatchObject([{ date: CONTEXT.today }]);
+      expect(parseText(text)).toMatchObject([{ date: CONTEXT.today }]);
     },
   );
 });
@@ -128,17 +159,19 @@ describe('notes', () => {
     ['paid the electric bill, $84.10', 'Electric bill'],
     ['I had lunch for 12 at Joe’s yesterday', 'Lunch at Joe’s'],
   ])('describes %s as %s', (text, note) => {
-    expect(parse(text)).toMatchObject([{ note }]);
+    expect(parseText(text)).toMatchObject([{ note }]);
   });
 });
 
 describe('refunds', () => {
-  it('marks money that came back', () => {
-    expect(parse('returned the shoes, got 60 back')).toMatchObject([{ isRefund: true }]);
+  it('sets isRefund for a returned purchase', () => {
+    expect(parseText('returned the shoes, got 60 back')).toMatchObject([{ isRefund: true }]);
   });
 
-  it('does not mark a return home', () => {
-    expect(parse('returned home and ordered pizza for 18')).toMatchObject([{ isRefund: false }]);
+  it('does not set isRefund for "returned home"', () => {
+    expect(parseText('returned home and ordered pizza for 18')).toMatchObject([
+      { isRefund: false },
+    ]);
   });
 });
 
@@ -152,7 +185,7 @@ it('returns purchases that satisfy the contract for any text', () => {
     .chain((parts) => fc.constantFrom(parts.join(''), parts.join(' ')));
   fc.assert(
     fc.property(phrases, (text) => {
-      extractEntriesContract.response.parse({ purchases: parse(text) });
+      extractEntriesContract.response.parse({ purchases: parseText(text) });
     }),
     { seed: 1, numRuns: 2000 },
   );

@@ -7,8 +7,9 @@ import { chooseCategory } from './choose-category';
 import { classifyNumbers } from './classify-numbers';
 import { createNote } from './create-note';
 import { hasDescription } from './filler-words';
-import { hasSpendingVerb, isHypothetical, isRefund, isSmallTalk } from './intent';
+import { hasSpendingVerb, isHypothetical, isRefund, isConversation } from './intent';
 import { readNumbers } from './read-numbers';
+import { resolvePrice } from './resolve-price';
 import { splitPurchases, type Segment } from './split-purchases';
 import type { DateToken } from './token';
 import { tokenizePhrase } from './tokenize';
@@ -27,9 +28,9 @@ function resolveDate(segments: readonly Segment[], index: number): IsoDate | und
   return isTrailing ? laterDate.date : undefined;
 }
 
-/** Tells a purchase, even one whose amount the pet must ask for, from narrative and small talk. */
+/** Returns whether `segment` reports a purchase, with or without an amount. */
 function isPurchase(segment: Segment, hasCategory: boolean, isOnlySegment: boolean): boolean {
-  if (segment.amount) return hasCategory || !isSmallTalk(segment);
+  if (segment.amount) return hasCategory || !isConversation(segment);
   if (segment.tokens.some(({ kind }) => kind === 'ignored') && !hasCategory) return false;
   if (isOnlySegment) return hasCategory || hasSpendingVerb(segment);
   return hasCategory && (hasSpendingVerb(segment) || segment.tokens[0]?.text === 'and');
@@ -45,11 +46,12 @@ export function parsePhrase(text: string, context: PhraseContext): Purchase[] {
   for (const [index, segment] of segments.entries()) {
     const previous = purchases.at(-1);
     const currency = segment.amount?.currency ?? previous?.currency ?? context.currency;
-    const amount = segment.amount && validateAmount(toMinorUnits(segment.amount.value, currency));
     // "Two taxis, 12 and 15": a bare amount repeats the description before it.
     const note = hasDescription(segment.tokens)
       ? createNote(phrase, segment)
       : (previous?.note ?? '');
+    const price = segment.amount && resolvePrice(segment.amount, note);
+    const amount = price && validateAmount(toMinorUnits(price, currency));
     const categoryKey = chooseCategory(note, segment, currency);
     if (!isPurchase(segment, categoryKey !== null, segments.length === 1)) continue;
     purchases.push({

@@ -1,7 +1,9 @@
 import { getMinorDigits, type CurrencyCode } from '@tallypaw/domain/money/currency';
 import { parseDecimalText } from '@tallypaw/domain/money/decimal-text';
+import { findBuiltInCategory } from '@tallypaw/domain/suggestion/built-in-category';
 import Big from 'big.js';
 
+import { UNIT_WORDS } from './classify-numbers';
 import { findCurrency } from './currency-names';
 import {
   readBelowHundred,
@@ -31,7 +33,9 @@ interface CurrencyReading {
   endIndex: number;
 }
 
-type MoneyReading = Reading & Pick<NumberToken, 'currency' | 'isMoney'>;
+type MoneyReading = Reading & Pick<NumberToken, 'currency' | 'isMoney' | 'hasImpliedCents'>;
+
+const EXPLICIT_MONEY = { isMoney: true, hasImpliedCents: false };
 
 function areAdjacent(left: Token | undefined, right: Token | undefined): boolean {
   return left !== undefined && left.end === right?.start;
@@ -46,14 +50,26 @@ function readCurrencyPrefix(source: NumberSource, index: number): CurrencyReadin
   return currency ? { currency, endIndex } : null;
 }
 
+/** Whether `words[index]` is "pounds" as a weight: "2 pounds of beef", "3 pounds apples 6". */
+function isWeightUnit({ tokens, words, defaultCurrency }: NumberSource, index: number): boolean {
+  if (!/^pounds?$/.test(words[index] ?? '')) return false;
+  if (words[index + 1] === 'of') return true;
+  const nextIndex = tokens.findIndex(({ kind }, other) => other > index && kind !== 'word');
+  return (
+    defaultCurrency === 'USD' &&
+    tokens[nextIndex]?.kind === 'numeral' &&
+    !/^pounds?$/.test(words[nextIndex + 1] ?? '') &&
+    findBuiltInCategory(words.slice(index + 1, nextIndex).join(' ')) === 'groceries'
+  );
+}
+
 function readCurrencySuffix(source: NumberSource, index: number): CurrencyReading | null {
   const { tokens, words, defaultCurrency } = source;
   const isPrefixOfNextNumber =
     tokens[index + 1]?.kind === 'numeral' &&
     areAdjacent(tokens[index], tokens[index + 1]) &&
     !areAdjacent(tokens[index - 1], tokens[index]);
-  const isWeight = /^pounds? of$/.test(words.slice(index, index + 2).join(' '));
-  if (isPrefixOfNextNumber || isWeight) return null;
+  if (isPrefixOfNextNumber || isWeightUnit(source, index)) return null;
   for (let endIndex = Math.min(index + 3, words.length); endIndex > index; endIndex -= 1) {
     const currency = findCurrency(words.slice(index, endIndex).join(' '), defaultCurrency);
     if (currency) return { currency, endIndex };
@@ -78,7 +94,8 @@ function readNumeral(source: NumberSource, index: number, currency: CurrencyCode
 }
 
 /** Reads the minor units after a whole amount: "(twelve) fifty", "(9 dollars) and 5 cents". */
-function readCents({ tokens, words }: NumberSource, index: number): Reading | null {
+function readCents(source: NumberSource, index: number): Reading | null {
+  const { tokens, words } = source;
   const centsIndex = words[index] === 'and' ? index + 1 : index;
   const digits = tokens[centsIndex]?.kind === 'numeral' ? (words[centsIndex] ?? '') : '';
   const numeral = /^\d\d?$/.test(digits)
@@ -89,7 +106,11 @@ function readCents({ tokens, words }: NumberSource, index: number): Reading | nu
     return { value: cents.value, endIndex: cents.endIndex + 1 };
   }
   if (centsIndex !== index) return null;
-  return digits.length === 2 ? numeral : readDigitPair(words, index);
+  if (digits.length !== 2) return readDigitPair(words, index);
+  // In "sweater 40 20% off", 20 is a separate measure.
+  const isMeasure =
+    UNIT_WORDS.has(words[index + 1] ?? '') && !readCurrencySuffix(source, index + 1);
+  return isMeasure ? null : numeral;
 }
 
 /** Adds spoken digit pairs: "twelve fifty" is 12.50, "one twenty nine ninety nine" is 129.99. */
@@ -110,7 +131,7 @@ function readMoney(source: NumberSource, startIndex: number): MoneyReading | nul
   const banknoteValue = BANKNOTE_VALUES.get(words[startIndex] ?? '');
   if (banknoteValue) {
     const currency = defaultCurrency === 'EUR' ? 'EUR' : 'GBP';
-    return { value: new Big(banknoteValue), endIndex: startIndex + 1, currency, isMoney: true };
+    return { value: new Big(banknoteValue), endIndex: startIndex + 1, currency, ...EXPLICIT_MONEY };
   }
 
   const prefix = readCurrencyPrefix(source, startIndex);
@@ -127,7 +148,12 @@ function readMoney(source: NumberSource, startIndex: number): MoneyReading | nul
   const unit = words[whole.endIndex] ?? '';
   if (CENT_PATTERN.test(unit)) {
     const currency = unit.startsWith('p') ? 'GBP' : null;
-    return { value: whole.value.div(100), endIndex: whole.endIndex + 1, currency, isMoney: true };
+    return {
+      value: whole.value.div(100),
+      endIndex: whole.endIndex + 1,
+      currency,
+      ...EXPLICIT_MONEY,
+    };
   }
 
   // The currency follows the whole part ("5 pounds 50") or the cents ("five fifty dollars").
@@ -151,6 +177,8 @@ function readMoney(source: NumberSource, startIndex: number): MoneyReading | nul
     endIndex: suffix?.endIndex ?? endIndex,
     currency,
     isMoney: currency !== null || hasMoneyForm,
+    hasImpliedCents:
+      !infix && endIndex > whole.endIndex && !CENT_PATTERN.test(words[endIndex - 1] ?? ''),
   };
 }
 

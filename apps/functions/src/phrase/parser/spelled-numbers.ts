@@ -49,13 +49,11 @@ export function readFraction(words: readonly string[], whole: Reading): Reading 
   if (words[index] !== 'point') return whole;
   let digits = '';
   let endIndex = index + 1;
-  for (
-    let next = readBelowHundred(words, endIndex);
-    next;
-    next = readBelowHundred(words, endIndex)
-  ) {
-    digits += next.value.toFixed();
-    endIndex = next.endIndex;
+  let group = readBelowHundred(words, endIndex);
+  while (group) {
+    digits += group.value.toFixed();
+    endIndex = group.endIndex;
+    group = readBelowHundred(words, endIndex);
   }
   return digits ? { value: whole.value.plus(`0.${digits}`), endIndex } : whole;
 }

@@ -1,14 +1,16 @@
+import type Big from 'big.js';
+
 import { isSmallInteger } from './classify-numbers';
 import { hasDescription } from './filler-words';
 import { isNumberToken, joinTokens, type NumberToken, type Token } from './token';
 
-/** The tokens that tell of one purchase. */
+/** The tokens that describe one purchase. */
 export interface Segment {
   tokens: Token[];
   amount: NumberToken | null;
 }
 
-/** Separators that end a thought, unlike the "and" of "fish and chips". */
+/** Separators that end a sentence, unlike the "and" of "fish and chips". */
 const STRONG_SEPARATOR = /^([.;!?\n]|then|but)$/;
 /** A bare number after one of these is an hour, a head count or a label if another price is near. */
 const LABEL_BEFORE =
@@ -17,7 +19,9 @@ const LABEL_BEFORE =
 const REPLACEMENT =
   /\b(my (share|half|part|portion)|(i|only) (only )?paid|but|i mean|no wait|sorry|make (that|it)|total)\b/;
 const SURCHARGE =
-  /^(?:(?:an?|the|in|for|left|as|of) ?)*(?:tip(?:ped)?|tax|shipping|delivery(?: fee)?|service charge)(?: of)?$/;
+  /^(?:(?:an?|the|in|for|left|as|of|with) ?)*(?:tip(?:ped)?|tax|shipping|delivery(?: fee)?|service charge)(?: of)?$/;
+const PERCENT_SURCHARGE =
+  /^(?:plus|\+|and) (?:an? )?(\d+(?:\.\d+)?) (?:%|percent) (?:tip|tax|service)\b/;
 
 function splitClauses(tokens: readonly Token[]): Token[][] {
   const clauses: Token[][] = [[]];
@@ -45,7 +49,7 @@ function isLabelNumber(token: NumberToken, tokens: readonly Token[]): boolean {
 }
 
 /** Of two numbers that share one description, returns the one that is less likely the price. */
-function pickNonPrice(
+function selectNonPrice(
   first: NumberToken,
   second: NumberToken,
   between: readonly Token[],
@@ -69,7 +73,7 @@ function selectPrices(tokens: readonly Token[]): NumberToken[] {
     const pairIndex = Math.max(0, emptyIndex);
     const [first, second] = prices.slice(pairIndex);
     if (!first || !second) return prices;
-    const nonPrice = pickNonPrice(first, second, gaps[pairIndex + 1] ?? []);
+    const nonPrice = selectNonPrice(first, second, gaps[pairIndex + 1] ?? []);
     prices = prices.filter((price) => price !== nonPrice);
   }
 }
@@ -89,7 +93,7 @@ function splitAtPrices(tokens: Token[]): Segment[] {
   }));
 }
 
-function startsNewThought({ tokens }: Segment): boolean {
+function startsNewSentence({ tokens }: Segment): boolean {
   return tokens.some((token) => token.kind === 'separator' && STRONG_SEPARATOR.test(token.text));
 }
 
@@ -101,15 +105,17 @@ function joinSegments(first: Segment, second: Segment, amount: NumberToken | nul
   return { tokens: [...first.tokens, ...second.tokens], amount };
 }
 
-/** Joins two priced segments that tell of one purchase, or returns null. */
+function addSurcharge(tokens: readonly Token[], amount: NumberToken, surcharge: Big): Segment {
+  const total = { ...amount, value: amount.value.plus(surcharge) };
+  return { tokens: tokens.map((token) => (token === amount ? total : token)), amount: total };
+}
+
+/** Joins two priced segments that describe one purchase, or returns null. */
 function joinPriced(first: Segment, second: Segment): Segment | null {
   if (!first.amount || !second.amount) return null;
   const words = second.tokens.filter((token) => token.kind === 'word');
   if (SURCHARGE.test(joinTokens(words))) {
-    const value = first.amount.value.plus(second.amount.value);
-    const total = { ...first.amount, value };
-    const tokens = first.tokens.map((token) => (token === first.amount ? total : token));
-    return { tokens, amount: total };
+    return addSurcharge(first.tokens, first.amount, second.amount.value);
   }
   const text = joinTokens(second.tokens);
   const otherWords = words.filter(
@@ -123,16 +129,20 @@ function joinPriced(first: Segment, second: Segment): Segment | null {
   return isFirstLabel ? joinSegments(first, second, second.amount) : null;
 }
 
-/** Returns `first` and `second` as one segment when they tell of one purchase, or null. */
+/** Returns `first` and `second` as one segment when they describe one purchase, or null. */
 function joinNeighbors(first: Segment, second: Segment, next: Segment | undefined): Segment | null {
   if (first.amount && second.amount) return joinPriced(first, second);
   if (!first.amount) {
     const isSeparate =
-      startsNewThought(second) && hasDescription(first.tokens) && hasDescription(second.tokens);
+      startsNewSentence(second) && hasDescription(first.tokens) && hasDescription(second.tokens);
     return isSeparate ? null : joinSegments(first, second, second.amount);
   }
+  const percentText = PERCENT_SURCHARGE.exec(joinTokens(second.tokens))?.[1];
+  if (percentText) {
+    return addSurcharge(first.tokens, first.amount, first.amount.value.times(percentText).div(100));
+  }
   // `second` has no price: "20 on bread (and milk)", but "bread 3, (fish) and chips 11".
-  const isListContinued = hasWordsAfterAmount(first) && !startsNewThought(second);
+  const isListContinued = hasWordsAfterAmount(first) && !startsNewSentence(second);
   const isBareAmountNext = next?.amount != null && !hasDescription(next.tokens);
   if (isBareAmountNext && hasDescription(first.tokens)) return null;
   const belongsToFirst =
@@ -144,7 +154,7 @@ function isGrandTotal({ tokens }: Segment): boolean {
   return /\b(total|altogether|in all)\b/.test(joinTokens(tokens)) && !hasDescription(tokens);
 }
 
-/** Groups `tokens` by purchase. A segment without an amount is narrative or an unpriced purchase. */
+/** Groups `tokens` by purchase. A segment without an amount is other text or an unpriced purchase. */
 export function splitPurchases(tokens: readonly Token[]): Segment[] {
   const clauses = splitClauses(tokens).flatMap(splitAtPrices);
   const segments: Segment[] = [];

@@ -18,6 +18,8 @@ export interface NumberToken extends BaseToken {
   /** Whether its form marks it as money: a currency, a fraction or a multiplier such as "k". */
   isMoney: boolean;
   isSpelled: boolean;
+  /** Whether its last digit pair was read as cents although no word says so: "twelve fifty". */
+  hasImpliedCents: boolean;
 }
 
 export interface DateToken extends BaseToken {
@@ -39,13 +41,4 @@ export function isNumberToken(token: Token | undefined): token is NumberToken {
 /** Joins the texts of `tokens`, so that a rule can test its context with a regular expression. */
 export function joinTokens(tokens: readonly Token[]): string {
   return tokens.map((token) => token.text).join(' ');
-}
-
-export function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
-
-/** Creates a pattern that matches any of `sources` from the start of a word. */
-export function createAlternation(...sources: string[]): RegExp {
-  return new RegExp(`\\b(?:${sources.join('|')})`);
 }

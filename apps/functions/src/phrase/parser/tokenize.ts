@@ -1,7 +1,8 @@
 import type { PhraseContext } from '@tallypaw/domain/phrase/phrase-contracts';
 
 import { findDateTokens } from './find-dates';
-import { createWordSet, type Token } from './token';
+import type { Token } from './token';
+import { createWordSet } from './word-patterns';
 
 /** Names that contain a number. Each becomes one word. */
 const NUMBERED_NAME_PATTERN = new RegExp(
@@ -57,7 +58,7 @@ function blankSpans(text: string, spans: readonly Token[]): string {
 
 /** Splits `phrase` into words, numerals, separators, dates and times, in order. */
 export function tokenizePhrase(phrase: string, context: PhraseContext): Token[] {
-  // Only ASCII is lowered here, which keeps every offset valid in `phrase`.
+  // Only ASCII is lower-cased here, which keeps every offset valid in `phrase`.
   let text = phrase.replace(/[A-Z]/g, (letter) => letter.toLowerCase()).replaceAll('’', "'");
   const tokens: Token[] = [];
   const spanFinders = [

@@ -25,7 +25,7 @@ export const PRODUCTS: Vocabulary = {
     subway-card metro metrocard tube tram train rail railcard ferry shuttle transit transport
     transportation commute fare travelcard travel-card oyster-card oyster-top-up clipper-card gas
     gasoline petrol diesel fuel unleaded fill-up filled-up refuel refueled refuelled tank-of-gas
-    full-tank ev-charging ev-charge car-charging supercharger parking parked parking-meter
+    full-tank ev ev-charging ev-charge car-charging supercharger parking parked parking-meter
     car-park toll congestion-charge car-wash oil-change tire tyre brake brake-pad wiper
     wiper-blade motor-oil engine-oil car-battery car-repair car-service car-part car-insurance
     auto-insurance car-payment car-loan car-lease car-tax road-tax car-registration car-inspection
