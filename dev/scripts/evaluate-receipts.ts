@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { DATE_ORDERS } from '@tallypaw/domain/calendar/date-cell';
 import { formatIsoDate, isoDateSchema } from '@tallypaw/domain/calendar/dates';
 import { currencyCodeSchema } from '@tallypaw/domain/money/currency';
-import { DATE_ORDERS } from '@tallypaw/domain/statement/date-cell';
 import { readReceiptPhoto } from '@tallypaw/functions/recognition/read-photo';
 import { z } from 'zod';
 

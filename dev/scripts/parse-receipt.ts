@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
+import { DATE_ORDERS } from '@tallypaw/domain/calendar/date-cell';
 import { formatIsoDate } from '@tallypaw/domain/calendar/dates';
 import { isKnownCurrency } from '@tallypaw/domain/money/currency';
 import type { ReceiptOptions } from '@tallypaw/domain/receipt/parse-receipt';
-import { DATE_ORDERS } from '@tallypaw/domain/statement/date-cell';
 import { readReceiptPhoto } from '@tallypaw/functions/recognition/read-photo';
 
 const USAGE = 'usage: parse:receipt [--date-order DMY|MDY|YMD] [--currency CODE] FILE...';

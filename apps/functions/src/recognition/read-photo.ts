@@ -1,9 +1,9 @@
+import type { DateOrder } from '@tallypaw/domain/calendar/date-cell';
 import { getSuggestionText } from '@tallypaw/domain/receipt/item-categories';
 import { parseReceipt, type ReceiptOptions } from '@tallypaw/domain/receipt/parse-receipt';
 import type { Receipt } from '@tallypaw/domain/receipt/receipt';
 import type { PhotoFailure } from '@tallypaw/domain/recognition/recognition-contracts';
 import { parseStatementPage } from '@tallypaw/domain/recognition/statement-page';
-import type { DateOrder } from '@tallypaw/domain/statement/date-cell';
 import type { StatementPage } from '@tallypaw/domain/statement/photo-table';
 import { findBuiltInCategory } from '@tallypaw/domain/suggestion/built-in-category';
 

@@ -67,6 +67,7 @@ describe('the total', () => {
       '9.72',
     ],
     ['a misread keyword', ['Wrap|9.00', 'T0TAI|9.00'], '9.00'],
+    ['misread change', ['Wrap|9.50', 'Total|8.83', 'Cash|20.03', 'Change|1.20'], '8.83'],
     ['a thousands mark', ['Sofa|1.299,00', 'Summe EUR|1.299,00'], '1299.00'],
     ['a tax flag', ['Brot|2,49 A', 'zu zahlen|2,49 *'], '2.49'],
     ['a lost decimal mark', ['Nails|6.00', 'Total|6 00'], '6.00'],
@@ -204,6 +205,7 @@ describe('the date', () => {
     'May 26, 2016',
     'THU MAY 26 20:49:53 2016',
     '12:5305/26/2016',
+    '16:4305/26/16',
   ])('is read from "%s"', (line) => {
     expect(readDate(line).date).toBe('2016-05-26');
   });

@@ -1,9 +1,9 @@
+import type { DateOrder } from '../calendar/date-cell';
 import type { IsoDate } from '../calendar/dates';
 import { MAX_ITEM_COUNT, MAX_ITEM_LABEL_LENGTH } from '../documents/entry';
 import { getMinorDigits, type CurrencyCode } from '../money/currency';
 import { maskRecognizedText } from '../recognition/card-numbers';
 import { getRowText, type TextRow } from '../recognition/text-row';
-import type { DateOrder } from '../statement/date-cell';
 import { findItemLabels } from './item-label';
 import { detectFractionDigits } from './printed-amount';
 import type { Receipt } from './receipt';

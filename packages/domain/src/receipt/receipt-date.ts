@@ -1,8 +1,8 @@
+import { DATE_ORDERS, parseDateCell, type DateOrder } from '../calendar/date-cell';
 import type { IsoDate } from '../calendar/dates';
 import { getLatestEntryDate } from '../documents/entry';
 import { findDateTexts } from '../recognition/date-texts';
 import { getRowText, type TextRow } from '../recognition/text-row';
-import { DATE_ORDERS, parseDateCell, type DateOrder } from '../statement/date-cell';
 
 export interface ReceiptDate {
   value: IsoDate;

@@ -90,8 +90,9 @@ function scoreValue(
   );
 
   let score = wordingScore;
-  if (matchesChange) score += CHANGE_SCORE;
-  else if (matchesPayment) score += PAYMENT_SCORE;
+  // Change alone is weaker than a printed total: either of its two figures could be misread.
+  if (matchesChange && wordingScore > 0) score += CHANGE_SCORE;
+  else if (matchesChange || matchesPayment) score += PAYMENT_SCORE;
   if (matchesArithmetic) score += ARITHMETIC_SCORE;
   else if (value * 2 < itemSum) score -= IMPLAUSIBLE_PENALTY;
   if (isRepeated) score += REPETITION_SCORE;

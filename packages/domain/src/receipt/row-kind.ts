@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { foldText } from '../statement/fold-text';
+import { foldText } from '../text/fold-text';
 
 export type RowKind =
   | 'item'
@@ -66,9 +66,10 @@ const TERMS_BY_KIND: [RowKind, string][] = [
 const KIND_TERMS = TERMS_BY_KIND.map(([kind, terms]) => ({ kind, terms: terms.split(/\s+/) }));
 
 /** Long enough to be recognisable with one wrong, missing or extra letter. */
-const FUZZY_TERMS = 'subtotal total amount balance discount rounding gratuity summary zuruck'.split(
-  ' ',
-);
+const FUZZY_TERMS =
+  'subtotal total amount balance discount rounding gratuity summary zuruck change charge'.split(
+    ' ',
+  );
 const MAX_TERM_WORD_COUNT = 3;
 /** The position of a dropped space in "SALESTAX", "AMOUNTDUE" or "TAXA". */
 const MISSING_SPACE =
@@ -95,6 +96,7 @@ function listPhrases(label: string): Set<string> {
 }
 
 function correctSpelling(word: string): string {
+  if (FUZZY_TERMS.includes(word)) return word;
   return FUZZY_TERMS.find((term) => distance(term, word) <= 1) ?? word;
 }
 

@@ -10,7 +10,7 @@ const DATE_PATTERNS = [
     (mark) =>
       String.raw`(?<!\d${mark}?)([0-3]?\d)\s?${mark}\s?([0-3]?\d)\s?${mark}\s?${YEAR}(?!${mark}\d)`,
   ),
-  String.raw`(?<=:\d\d|[a-z]\d{0,6})([0-3]\d)[/.-]([0-3]\d)[/.-](20\d\d)`,
+  String.raw`(?<=[a-z]\d{0,6})([0-3]\d)[/.-]([0-3]\d)[/.-](20\d\d)`,
   String.raw`(?<![\d:])${DAY}[\s./-]{0,2}(${MONTH})[\s.,'’/-]{0,3}${YEAR}`,
   String.raw`(${MONTH})[\s./-]{0,2}${DAY}(?:\s\d\d?:[\d:]+(?=\s20\d\d))?(?:[\s.,'’/-]{1,3}|(?=20\d\d))${YEAR}`,
 ].map((pattern) => new RegExp(pattern, 'gi'));
@@ -18,6 +18,7 @@ const DATE_PATTERNS = [
 /** Returns each full date in a line of recognised text, with its fields separated by spaces. */
 export function findDateTexts(text: string): string[] {
   const correctedText = text
+    .replace(/(\d:\d\d)(?=\d\d?[/.-]\d)/g, '$1 ')
     .replace(/(?<=ju)[1i](?![a-z])/gi, 'l')
     .replace(/0(?=[ck]t)|(?<=n)0(?=v)/gi, 'o')
     .replace(/o(?=\d[/.-]\d)|(?<=\d[/.-]\d?)o(?=[\d/.-])/gi, '0');

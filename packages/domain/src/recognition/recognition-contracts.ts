@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { DATE_ORDERS } from '../calendar/date-cell';
 import { isoDateSchema } from '../calendar/dates';
 import { defineContract, type ContractResponse } from '../callable/contract';
 import { currencyCodeSchema } from '../money/currency';
 import { receiptSchema } from '../receipt/receipt';
-import { DATE_ORDERS } from '../statement/date-cell';
 
 export const MAX_PHOTO_MEGABYTES = 6;
 export const MAX_PHOTO_BASE64_LENGTH = Math.ceil((MAX_PHOTO_MEGABYTES * 1024 * 1024) / 3) * 4;

@@ -1,4 +1,4 @@
-import { isDateCell } from '../statement/date-cell';
+import { isDateCell } from '../calendar/date-cell';
 import { getRowText, type TextCell, type TextRow } from './text-row';
 
 export interface StatementAmount {

@@ -1,4 +1,4 @@
-import type { DateOrder } from '../statement/date-cell';
+import type { DateOrder } from '../calendar/date-cell';
 import { getHeaderRoles } from '../statement/header-terms';
 import type { StatementPage } from '../statement/photo-table';
 import { maskRecognizedText } from './card-numbers';

@@ -1,5 +1,5 @@
+import { DATE_ORDERS, parseDateCell, type DateOrder } from '../calendar/date-cell';
 import { countDaysBetween, shiftDate, type IsoDate } from '../calendar/dates';
-import { DATE_ORDERS, parseDateCell, type DateOrder } from '../statement/date-cell';
 import { findDateTexts } from './date-texts';
 
 const PERIOD_WORDING =
