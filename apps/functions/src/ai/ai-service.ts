@@ -11,7 +11,7 @@ export interface CompletionRequest<Answer> {
 }
 
 export interface RewordingRequest {
-  /** Who speaks and in what manner. It never contains text that a user wrote. */
+  /** The system prompt, with the speaker and style. It never contains text that a user wrote. */
   instructions: string;
   /** Complete lines made from templates. They contain every figure that the wording may use. */
   drafts: string[];

@@ -3,7 +3,7 @@ import { rewordDrafts } from './reword-drafts';
 
 const DRAFT = '$1,250.00 on Housing, 7 days in a row.';
 
-function reword(lines: string[] | null, drafts = [DRAFT], context = {}) {
+function rewordWithAnswer(lines: string[] | null, drafts = [DRAFT], context = {}) {
   const aiService = { reword: async () => lines } as AiService;
   return rewordDrafts(aiService, {
     instructions: '',
@@ -17,7 +17,7 @@ function reword(lines: string[] | null, drafts = [DRAFT], context = {}) {
 describe('rewordDrafts', () => {
   it.each(['Rent is $1,250.00!', 'Rent is $1,250.', 'Seven days straight!', 'A big one.'])(
     'keeps %j, whose numbers were supplied',
-    async (line) => expect(await reword([line])).toEqual([line]),
+    async (line) => expect(await rewordWithAnswer([line])).toEqual([line]),
   );
 
   it.each([
@@ -29,21 +29,24 @@ describe('rewordDrafts', () => {
     'Half gone.',
     '８ days',
   ])('discards %j, which invents a number', async (line) =>
-    expect(await reword([line])).toEqual([null]),
+    expect(await rewordWithAnswer([line])).toEqual([null]),
   );
 
   it('accepts a number from the context', async () => {
-    expect(await reword(['Day 20 already.'], [DRAFT], { dayOfMonth: 20 })).toEqual([
+    expect(await rewordWithAnswer(['Day 20 already.'], [DRAFT], { dayOfMonth: 20 })).toEqual([
       'Day 20 already.',
     ]);
   });
 
   it('discards a number that belongs to another draft', async () => {
-    expect(await reword(['Save $9.', 'Save $9.'], ['$5', '$9'])).toEqual([null, 'Save $9.']);
+    expect(await rewordWithAnswer(['Save $9.', 'Save $9.'], ['$5', '$9'])).toEqual([
+      null,
+      'Save $9.',
+    ]);
   });
 
   it.each([[['x'.repeat(61)]], [[' ']], [['One.', 'Too many.']], [null]])(
     'discards the unusable answer %j',
-    async (lines) => expect(await reword(lines)).toEqual([null]),
+    async (lines) => expect(await rewordWithAnswer(lines)).toEqual([null]),
   );
 });

@@ -12,7 +12,7 @@ import { listLoggedPeriods } from '@tallypaw/domain/spending/spending-history';
 import { defineCallable, type Callable } from '../callable/define-callable';
 import { createRefusal } from '../callable/refusal';
 import type { FunctionDependencies } from '../dependencies';
-import { hasAllRates, readSpendingData } from './spending-data';
+import { hasAllRates, readSpendingData } from '../spending/spending-data';
 
 const OPTIONS = { rateLimit: { maxCalls: 60, windowSeconds: 3600 } };
 

@@ -25,14 +25,14 @@ const aiPurchaseSchema = z.object({
 });
 const aiAnswerSchema = z.object({ purchases: z.array(aiPurchaseSchema).max(20) });
 
-/** The AI service only points at an amount. The parser reads it, so none can be invented. */
+/** `amountText` must be a substring of `text`, so the AI service cannot supply a new amount. */
 function toPurchase(
   { amountText, date, ...fields }: z.infer<typeof aiPurchaseSchema>,
   text: string,
   context: PhraseContext,
 ): Purchase {
   const [price] =
-    amountText && isQuotedWhole(amountText, text) ? parsePhrase(amountText, context) : [];
+    amountText && isExactQuote(amountText, text) ? parsePhrase(amountText, context) : [];
   return {
     ...fields,
     amountMinor: price?.amountMinor ?? null,
@@ -42,14 +42,14 @@ function toPurchase(
 }
 
 /** Returns whether `quote` occurs in `text` without cutting a number, as "5" would cut "15.50". */
-function isQuotedWhole(quote: string, text: string): boolean {
+function isExactQuote(quote: string, text: string): boolean {
   const parts = text.split(quote);
   return parts
     .slice(1)
     .some((after, index) => !/\d[.,]?$/.test(parts[index] ?? '') && !/^[.,]?\d/.test(after));
 }
 
-function countPriced(purchases: readonly Purchase[]): number {
+function countPricedPurchases(purchases: readonly Purchase[]): number {
   return purchases.filter((purchase) => purchase.amountMinor !== null).length;
 }
 
@@ -59,10 +59,10 @@ export async function extractPurchases(
   context: PhraseContext,
   getAiService: () => Promise<AiService | null>,
 ): Promise<Purchase[]> {
-  const parsed = parsePhrase(text, context);
+  const parsedPurchases = parsePhrase(text, context);
   const isComplete = ({ amountMinor, categoryKey }: Purchase): boolean =>
     amountMinor !== null && categoryKey !== null;
-  if (parsed.length > 0 && parsed.every(isComplete)) return parsed;
+  if (parsedPurchases.length > 0 && parsedPurchases.every(isComplete)) return parsedPurchases;
 
   const aiService = await getAiService();
   const answer = await aiService?.complete({
@@ -71,9 +71,10 @@ export async function extractPurchases(
     schema: aiAnswerSchema,
     timeoutMs: AI_TIMEOUT_MS,
   });
-  const interpreted =
+  const aiPurchases =
     answer?.purchases.map((purchase) => toPurchase(purchase, text, context)) ?? [];
-  const keepsEveryAmount =
-    interpreted.length > 0 && countPriced(interpreted) >= countPriced(parsed);
-  return keepsEveryAmount ? interpreted : parsed;
+  const hasEveryAmount =
+    aiPurchases.length > 0 &&
+    countPricedPurchases(aiPurchases) >= countPricedPurchases(parsedPurchases);
+  return hasEveryAmount ? aiPurchases : parsedPurchases;
 }

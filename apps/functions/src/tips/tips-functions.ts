@@ -1,19 +1,19 @@
 import { countDaysBetween, type IsoDate } from '@tallypaw/domain/calendar/dates';
 import { hasPremium } from '@tallypaw/domain/documents/profile';
 import { findPatterns, hasEnoughData } from '@tallypaw/domain/tips/find-patterns';
+import { formatTip } from '@tallypaw/domain/tips/format-tip';
 import { generateTipsContract, type Tip } from '@tallypaw/domain/tips/tips-contracts';
-import { wordTip } from '@tallypaw/domain/tips/word-tip';
 
 import { readDocuments } from '../account-store/account-store';
 import { getConsentedAiService } from '../ai/consent';
-import { hasAllRates, readSpendingData, type SpendingData } from '../budget/spending-data';
 import { defineCallable, type Callable } from '../callable/define-callable';
 import { createRefusal } from '../callable/refusal';
 import type { FunctionDependencies } from '../dependencies';
+import { hasAllRates, readSpendingData, type SpendingData } from '../spending/spending-data';
 import { rewordTips } from './reword-tips';
 import { checkQuota, recordRefresh } from './tips-quota';
 
-/** Every time zone's date is within a day of UTC's. A later date would open future quotas. */
+/** Every time zone's date is within a day of UTC's. A later date would use a future day's quota. */
 function isCurrentDate(date: IsoDate, now: Date): boolean {
   return Math.abs(countDaysBetween(now.toISOString().slice(0, 10), date)) <= 1;
 }
@@ -34,7 +34,7 @@ async function createTips(
   const patterns = findPatterns({ entries, categories, budgets, today, target: profile });
   const tips = patterns.flatMap((pattern) => {
     const categoryName = categories.find(({ id }) => id === pattern.categoryId)?.name;
-    return categoryName ? wordTip(pattern, { personality, categoryName, currency, locale }) : [];
+    return categoryName ? formatTip(pattern, { personality, categoryName, currency, locale }) : [];
   });
   return rewordTips(getConsentedAiService(dependencies, profile), tips, personality);
 }

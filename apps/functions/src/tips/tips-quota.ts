@@ -40,8 +40,8 @@ function getNextUsage(
 }
 
 /**
- * Returns the stored report when `refresh` repeats the last request, and otherwise null. Throws when
- * the quota is used up, before any work is spent on the request.
+ * Returns the stored report when `refresh` repeats the last request, and otherwise null. Throws
+ * `premium-required` when the quota is exhausted, so that no tips are computed.
  */
 export async function checkQuota(
   firestore: Firestore,

@@ -1,5 +1,5 @@
 import { getDayOfMonth, type IsoDate } from '@tallypaw/domain/calendar/dates';
-import { getCompactAmount } from '@tallypaw/domain/entries/calendar-grid';
+import { getCompactAmount } from '@tallypaw/domain/money/compact-amount';
 import type { CurrencyCode } from '@tallypaw/domain/money/currency';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,10 +1,10 @@
 import { type DateRange, getTrailingRange } from '@tallypaw/domain/calendar/dates';
-import { EARLIEST_ENTRY_DATE } from '@tallypaw/domain/documents/entry';
 import {
   findRangePreset,
   getPresetRange,
   RANGE_PRESETS,
-} from '@tallypaw/domain/entries/entry-filter';
+} from '@tallypaw/domain/calendar/range-presets';
+import { EARLIEST_ENTRY_DATE } from '@tallypaw/domain/documents/entry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import { DATE_ORDERS } from '@tallypaw/domain/statement/date-cell';
+import { DATE_ORDERS } from '@tallypaw/domain/calendar/date-cell';
 import { dependsOnDateOrder } from '@tallypaw/domain/statement/format-examples';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

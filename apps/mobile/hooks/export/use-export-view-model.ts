@@ -4,14 +4,10 @@ import {
   type DateRange,
   type IsoDate,
 } from '@tallypaw/domain/calendar/dates';
+import { getYearRange } from '@tallypaw/domain/calendar/range-presets';
 import { EARLIEST_ENTRY_DATE, getLatestEntryDate } from '@tallypaw/domain/documents/entry';
-import {
-  findSizeProblem,
-  getYearRange,
-  listRangePresets,
-  type ExportFormat,
-  type RangePreset,
-} from '@tallypaw/domain/export/export-range';
+import { findSizeProblem, type ExportFormat } from '@tallypaw/domain/export/export-format';
+import { listRangePresets, type RangePreset } from '@tallypaw/domain/export/export-range';
 import { MAX_PDF_ENTRY_COUNT } from '@tallypaw/domain/export/pdf-document';
 import type { CurrencyCode } from '@tallypaw/domain/money/currency';
 import type { LedgerScope } from '@tallypaw/domain/spending/ledger';

@@ -1,6 +1,6 @@
 import type { DateRange } from '@tallypaw/domain/calendar/dates';
 import { generateCsvChunks } from '@tallypaw/domain/export/csv-export';
-import type { ExportFormat } from '@tallypaw/domain/export/export-range';
+import type { ExportFormat } from '@tallypaw/domain/export/export-format';
 import type { ExportSource } from '@tallypaw/domain/export/export-source';
 import type { PdfText } from '@tallypaw/domain/export/pdf-document';
 import { generatePdfChunks } from '@tallypaw/domain/export/pdf-export';

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { EXPORT_FORMATS } from '@tallypaw/domain/export/export-range';
+import { EXPORT_FORMATS } from '@tallypaw/domain/export/export-format';
 import { MAX_PDF_ENTRY_COUNT } from '@tallypaw/domain/export/pdf-document';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

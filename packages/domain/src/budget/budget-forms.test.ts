@@ -9,7 +9,7 @@ function createValues(totalText, amountText) {
 describe('createLimitsFormSchema', () => {
   const schema = createLimitsFormSchema(OPTIONS);
 
-  it('reads a decimal comma (field case 1)', () => {
+  it('reads a decimal comma', () => {
     expect(schema.parse(createValues('', '14,99')).categoryLimits).toEqual({ housing: 1499 });
   });
 
@@ -30,7 +30,7 @@ describe('createLimitsFormSchema', () => {
 describe('createIncomeFormSchema', () => {
   const schema = createIncomeFormSchema(OPTIONS);
 
-  it('reads a decimal comma (field case 1)', () => {
+  it('reads a decimal comma', () => {
     expect(schema.parse(createValues('14,99', '')).incomeMinor).toBe(1499);
   });
 

@@ -4,8 +4,8 @@ import { AGE_BANDS, HOUSEHOLD_TYPES } from '../documents/profile';
 import { parseAmount, type AmountError } from '../money/amount';
 import type { CurrencyCode } from '../money/currency';
 import type { DecimalMark } from '../money/decimal-text';
-import type { Demographics } from './survey-shares';
 import { getDistributableAmount } from './distribute-budget';
+import type { Demographics } from './survey-shares';
 
 export type BudgetFormError = AmountError | 'nothingToDistribute' | 'notChosen';
 
@@ -20,7 +20,7 @@ interface AmountRow {
   amountText: string;
 }
 
-/** One headline amount, the overall limit or the income, above one amount per category. */
+/** One total, the overall limit or the income, above one amount per category. */
 export interface AmountsFormValues {
   totalText: string;
   rows: AmountRow[];
@@ -68,7 +68,9 @@ function createRowsSchema(
     .array(z.object({ categoryId: z.string(), amountText }))
     .transform((rows) =>
       Object.fromEntries(
-        rows.filter((row) => row.amountText > 0).map((row) => [row.categoryId, row.amountText]),
+        rows.flatMap(({ categoryId, amountText: amountMinor }) =>
+          amountMinor > 0 ? [[categoryId, amountMinor]] : [],
+        ),
       ),
     );
 }
@@ -81,9 +83,9 @@ export function createLimitsFormSchema(
       totalText: createAmountSchema(options, { isOptional: true }),
       rows: createRowsSchema(options),
     })
-    .transform(({ totalText, rows }) => ({
-      overallLimitMinor: totalText > 0 ? totalText : null,
-      categoryLimits: rows,
+    .transform(({ totalText: totalMinor, rows: categoryLimits }) => ({
+      overallLimitMinor: totalMinor > 0 ? totalMinor : null,
+      categoryLimits,
     }));
 }
 
@@ -113,9 +115,9 @@ export function createModelFormSchema(
       householdType: z.enum(HOUSEHOLD_TYPES).nullable().pipe(z.enum(HOUSEHOLD_TYPES, { error })),
       totalText: createAmountSchema(options, { isOptional: false }),
     })
-    .transform(({ totalText, ...demographics }) => ({
+    .transform(({ totalText: monthlyTotalMinor, ...demographics }) => ({
       ...demographics,
-      monthlyTotalMinor: totalText,
+      monthlyTotalMinor,
     }));
 }
 

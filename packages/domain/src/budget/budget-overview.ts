@@ -56,7 +56,7 @@ function isRuleDue(rule: RecurringRule, month: YearMonth): boolean {
   return dueDates.some((date) => getMonthOf(date) === month);
 }
 
-/** Recurring payments arrive in lumps, so only the rest of the limit is spread over the month. */
+/** Recurring payments fall on single days, so only the rest of the limit is prorated by day. */
 function getPace(overall: LimitStatus, paidMinor: number, dueMinor: number, today: IsoDate): Pace {
   if (overall.remainingMinor < 0) return 'over';
   const elapsedShare = getDayOfMonth(today) / countDaysInMonth(getMonthOf(today));

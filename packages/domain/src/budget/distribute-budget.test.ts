@@ -10,7 +10,7 @@ const HABITS = [
   { categoryId: 'dining', amountMinor: 20_000 },
 ];
 
-function distribute({ entries = [], ...overrides }) {
+function buildProposal({ entries = [], ...overrides }) {
   return distributeBudget({
     incomeMinor: 120_000,
     fixedCosts: {},
@@ -28,14 +28,14 @@ function getLimits(proposal) {
 
 describe('distributeBudget', () => {
   it('follows the proportions of recent habits', () => {
-    expect(getLimits(distribute({ entries: HABITS }))).toEqual({
+    expect(getLimits(buildProposal({ entries: HABITS }))).toEqual({
       groceries: 80_000,
       dining: 40_000,
     });
   });
 
-  it('funds essentials in full before other categories when money is short', () => {
-    expect(distribute({ entries: HABITS, incomeMinor: 45_000 }).limits).toMatchObject([
+  it('funds essentials in full before other categories when the income is below the baselines', () => {
+    expect(buildProposal({ entries: HABITS, incomeMinor: 45_000 }).limits).toMatchObject([
       { categoryId: 'groceries', limitMinor: 40_000, reason: 'protected' },
       { categoryId: 'dining', limitMinor: 5000, reason: 'trimmed' },
     ]);
@@ -45,7 +45,7 @@ describe('distributeBudget', () => {
     ['generated', 'rent'],
     ['logged by hand', null],
   ])('counts rent that was %s once', (_origin, recurringId) => {
-    const proposal = distribute({
+    const proposal = buildProposal({
       entries: [...HABITS, { categoryId: 'housing', amountMinor: 90_000, recurringId }],
       incomeMinor: 150_000,
       fixedCosts: { housing: 90_000 },
@@ -55,13 +55,15 @@ describe('distributeBudget', () => {
   });
 
   it('uses the statistics without history', () => {
-    const proposal = distribute({});
+    expect(buildProposal({}).basis).toBe('statistics');
+  });
 
-    expect([proposal.basis, proposal.limits.length]).toEqual(['statistics', 12]);
+  it('gives all 12 categories a limit without history', () => {
+    expect(buildProposal({}).limits).toHaveLength(12);
   });
 
   it('adds no survey estimate to a known rent', () => {
-    expect(getLimits(distribute({ fixedCosts: { housing: 10_000 } })).housing).toBe(10_000);
+    expect(getLimits(buildProposal({ fixedCosts: { housing: 10_000 } })).housing).toBe(10_000);
   });
 
   it('gives an archived category no limit', () => {
@@ -70,11 +72,13 @@ describe('distributeBudget', () => {
       isArchived: category.id === 'dining',
     }));
 
-    expect(getLimits(distribute({ entries: HABITS, categories }))).toEqual({ groceries: 120_000 });
+    expect(getLimits(buildProposal({ entries: HABITS, categories }))).toEqual({
+      groceries: 120_000,
+    });
   });
 
   it('throws when fixed costs equal the income', () => {
-    expect(() => distribute({ fixedCosts: { housing: 120_000 } })).toThrow(RangeError);
+    expect(() => buildProposal({ fixedCosts: { housing: 120_000 } })).toThrow(RangeError);
   });
 
   it('distributes limits that sum exactly to the income', () => {
@@ -94,7 +98,7 @@ describe('distributeBudget', () => {
           (sum, cost) => sum + cost,
           distributableMinor,
         );
-        const { limits } = distribute({
+        const { limits } = buildProposal({
           incomeMinor,
           fixedCosts,
           entries: entries.map((entry) => ({ ...entry, currency })),

@@ -1,6 +1,7 @@
 import { isCategoryKey, type Category, type CategoryKey } from '../documents/category';
 import type { ConversionTarget } from '../money/conversion';
 import type { CurrencyCode } from '../money/currency';
+import { allocateWholeUnits, roundUpToWholeUnits } from '../money/whole-units';
 import {
   getMonthlyAverages,
   isEverydayEntry,
@@ -8,7 +9,6 @@ import {
 } from '../spending/spending-history';
 import type { BudgetProposal, ProposedLimit } from './budget-contracts';
 import { getSurveyShares, type Demographics } from './survey-shares';
-import { allocateWholeUnits, roundUpToWholeUnits } from './whole-units';
 
 /** Categories that consist of bills. A fixed cost there replaces the survey's estimate. */
 const BILLED_CATEGORY_KEYS: readonly CategoryKey[] = ['housing', 'utilities', 'subscriptions'];
@@ -42,7 +42,7 @@ export function getDistributableAmount(incomeMinor: number, fixedCosts: FixedCos
 
 function listBaselines(
   input: DistributionInput,
-  estimateSpend: (categoryId: string, fixedMinor: number) => number,
+  getEstimatedSpend: (categoryId: string, fixedMinor: number) => number,
 ): Baseline[] {
   return input.categories
     .filter((category) => !category.isArchived)
@@ -50,7 +50,7 @@ function listBaselines(
       categoryId: id,
       isEssential,
       baselineMinor: roundUpToWholeUnits(
-        estimateSpend(id, input.fixedCosts[id] ?? 0),
+        getEstimatedSpend(id, input.fixedCosts[id] ?? 0),
         input.target.defaultCurrency,
       ),
     }))
@@ -88,7 +88,7 @@ function allocateByBaseline(
   return baselines.map(({ categoryId }, index) => [categoryId, amounts[index] ?? 0]);
 }
 
-/** With enough money every baseline grows alike. With too little, essentials are funded first. */
+/** Allocates in proportion to `baselines`; essentials first when they exceed `distributableMinor`. */
 function allocateDistributable(
   distributableMinor: number,
   baselines: readonly Baseline[],
@@ -100,11 +100,11 @@ function allocateDistributable(
     return new Map(allocateByBaseline(distributableMinor, baselines, currency));
   }
   const essentials = baselines.filter(({ isEssential }) => isEssential);
-  const optionals = baselines.filter(({ isEssential }) => !isEssential);
+  const nonEssentials = baselines.filter(({ isEssential }) => !isEssential);
   const essentialMinor = Math.min(distributableMinor, sumBaselines(essentials));
   return new Map([
     ...allocateByBaseline(essentialMinor, essentials, currency),
-    ...allocateByBaseline(distributableMinor - essentialMinor, optionals, currency),
+    ...allocateByBaseline(distributableMinor - essentialMinor, nonEssentials, currency),
   ]);
 }
 

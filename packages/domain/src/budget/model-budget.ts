@@ -1,13 +1,13 @@
 import type { Category } from '../documents/category';
 import type { ConversionTarget } from '../money/conversion';
+import { allocateWholeUnits, roundToWholeUnits } from '../money/whole-units';
 import { getMonthlyAverages, type HistoryPeriod } from '../spending/spending-history';
 import type { ModelBudget } from './budget-contracts';
 import { getSurveyShares, type Demographics } from './survey-shares';
-import { allocateWholeUnits, roundToWholeUnits } from './whole-units';
 
 /** Turns a fraction into the integer weight that allocation needs. */
 const SHARE_PRECISION = 1_000_000;
-const CLOSE_SHARE = 0.1;
+const CLOSE_TOLERANCE = 0.1;
 
 interface ModelInput {
   monthlyTotalMinor: number;
@@ -27,12 +27,12 @@ export function getSpendingLevel(
   return roundToWholeUnits(totalMinor, target.defaultCurrency);
 }
 
-/** Returns on which side of the model `ownMinor` lies. Within a tenth of it counts as close. */
+/** Compares `ownMinor` with `modelMinor`. A relative difference up to `CLOSE_TOLERANCE` is close. */
 export function compareWithModel(
   ownMinor: number,
   modelMinor: number,
 ): 'above' | 'below' | 'close' {
-  if (Math.abs(ownMinor - modelMinor) <= modelMinor * CLOSE_SHARE) return 'close';
+  if (Math.abs(ownMinor - modelMinor) <= modelMinor * CLOSE_TOLERANCE) return 'close';
   return ownMinor > modelMinor ? 'above' : 'below';
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { categorySchema, MAX_CATEGORY_NAME_LENGTH, type Category } from '../documents/category';
-import { foldText } from '../statement/fold-text';
+import { foldText } from '../text/fold-text';
 import { createUserTextSchema } from '../text/mask-card-numbers';
 
 type CategoryFormError = 'nameRequired' | 'nameTaken' | 'nameArchived';

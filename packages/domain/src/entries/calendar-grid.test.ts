@@ -1,4 +1,4 @@
-import { getCompactAmount, getSpendLevel, listCalendarWeeks } from './calendar-grid';
+import { getSpendLevel, listCalendarWeeks } from './calendar-grid';
 
 describe('listCalendarWeeks', () => {
   it('fits a February that starts on the first weekday into four weeks', () => {
@@ -22,18 +22,5 @@ describe('getSpendLevel', () => {
 
   it('gives level 0 to a net refund', () => {
     expect(getSpendLevel(-500, [-500, 4000])).toBe(0);
-  });
-});
-
-describe('getCompactAmount', () => {
-  it.each([
-    [40, 0.4, 'units'],
-    [3670, 37, 'units'],
-    [99960, 1, 'thousands'],
-    [123456, 1.2, 'thousands'],
-    [-4560000, -46, 'thousands'],
-    [10_000_000_000, 100, 'millions'],
-  ])('shortens %d cents to %d %s', (amountMinor, value, magnitude) => {
-    expect(getCompactAmount(amountMinor, 'USD')).toEqual({ value, magnitude });
   });
 });

@@ -5,8 +5,6 @@ import {
   type IsoDate,
   type YearMonth,
 } from '../calendar/dates';
-import { toMajorUnits } from '../money/amount';
-import type { CurrencyCode } from '../money/currency';
 
 const DAYS_PER_WEEK = 7;
 const MAX_SPEND_LEVEL = 3;
@@ -38,27 +36,4 @@ export function getSpendLevel(totalMinor: number, dayTotals: readonly number[]):
   const positiveTotals = dayTotals.filter((dayTotal) => dayTotal > 0);
   const rank = positiveTotals.filter((dayTotal) => dayTotal <= totalMinor).length;
   return Math.ceil((rank * MAX_SPEND_LEVEL) / positiveTotals.length);
-}
-
-const MAGNITUDES = [
-  { name: 'billions', divisor: 1e9 },
-  { name: 'millions', divisor: 1e6 },
-  { name: 'thousands', divisor: 1e3 },
-] as const;
-
-export interface CompactAmount {
-  value: number;
-  magnitude: (typeof MAGNITUDES)[number]['name'] | 'units';
-}
-
-/** Shortens an amount to fit a calendar cell. Hermes on iOS has no compact notation. */
-export function getCompactAmount(amountMinor: number, currency: CurrencyCode): CompactAmount {
-  const amountMajor = toMajorUnits(amountMinor, currency);
-  const magnitude = MAGNITUDES.find(({ divisor }) => amountMajor.abs().prec(3).gte(divisor));
-  const value = amountMajor.div(magnitude?.divisor ?? 1);
-  const fractionDigitCount = value.abs().lt(magnitude ? 10 : 1) ? 1 : 0;
-  return {
-    value: value.round(fractionDigitCount).toNumber(),
-    magnitude: magnitude?.name ?? 'units',
-  };
 }

@@ -1,5 +1,5 @@
 import { buildEntry } from '../../../../test/support/build-documents';
-import { EMPTY_ENTRY_FILTER, findRangePreset, getPresetRange, matchesFilter } from './entry-filter';
+import { EMPTY_ENTRY_FILTER, matchesFilter } from './entry-filter';
 
 function applyFilter(filter, overrides) {
   return matchesFilter(buildEntry(overrides), { ...EMPTY_ENTRY_FILTER, ...filter });
@@ -36,19 +36,5 @@ describe('matchesFilter', () => {
   ])('compares %s with March 10 to 20 as %s', (date, expected) => {
     const range = { start: '2026-03-10', end: '2026-03-20' };
     expect(applyFilter({ range }, { date })).toBe(expected);
-  });
-});
-
-describe('range presets', () => {
-  it('takes last month from the previous year in January', () => {
-    expect(getPresetRange('lastMonth', '2027-01-10')).toEqual({
-      start: '2026-12-01',
-      end: '2026-12-31',
-    });
-  });
-
-  it('recognizes the range of a preset', () => {
-    const range = { start: '2026-01-01', end: '2026-12-31' };
-    expect(findRangePreset(range, '2027-01-10')).toBe('lastYear');
   });
 });

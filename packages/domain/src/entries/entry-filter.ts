@@ -1,11 +1,4 @@
-import {
-  getMonthOf,
-  getMonthRange,
-  isDateInRange,
-  shiftMonth,
-  type DateRange,
-  type IsoDate,
-} from '../calendar/dates';
+import { isDateInRange, type DateRange } from '../calendar/dates';
 import type { Entry, PaymentMethod } from '../documents/entry';
 
 /** An empty list or a null range does not restrict. */
@@ -16,30 +9,6 @@ export interface EntryFilter {
 }
 
 export const EMPTY_ENTRY_FILTER: EntryFilter = { categoryIds: [], paymentMethods: [], range: null };
-
-export const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
-
-export function getPresetRange(preset: RangePreset, today: IsoDate): DateRange {
-  const year = Number(today.slice(0, 4));
-  switch (preset) {
-    case 'thisMonth':
-      return getMonthRange(getMonthOf(today));
-    case 'lastMonth':
-      return getMonthRange(shiftMonth(getMonthOf(today), -1));
-    case 'thisYear':
-      return { start: `${year}-01-01`, end: `${year}-12-31` };
-    case 'lastYear':
-      return { start: `${year - 1}-01-01`, end: `${year - 1}-12-31` };
-  }
-}
-
-export function findRangePreset(range: DateRange, today: IsoDate): RangePreset | undefined {
-  return RANGE_PRESETS.find((preset) => {
-    const { start, end } = getPresetRange(preset, today);
-    return start === range.start && end === range.end;
-  });
-}
 
 export function isFilterActive(filter: EntryFilter): boolean {
   return filter.categoryIds.length > 0 || filter.paymentMethods.length > 0 || filter.range !== null;

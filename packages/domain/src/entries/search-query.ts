@@ -2,7 +2,7 @@ import type { Entry } from '../documents/entry';
 import { convertRatedAmount, type ConversionTarget } from '../money/conversion';
 import { getMinorDigits, type CurrencyCode } from '../money/currency';
 import { parseDecimalText, type DecimalMark } from '../money/decimal-text';
-import { foldText } from '../statement/fold-text';
+import { foldText } from '../text/fold-text';
 
 export interface SearchContext {
   target: ConversionTarget;

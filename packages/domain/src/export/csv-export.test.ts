@@ -15,7 +15,7 @@ function exportRows(entryFields, options) {
 
 describe('generateCsvChunks', () => {
   it.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', '\r=1'])(
-    'keeps the note and category %j as text (field case 18)',
+    'keeps the note and category %j as text',
     (text) => {
       expect(exportRows([{ note: text, categoryId: text }])).toMatchObject([
         { Description: `'${text}`, Category: `'${text}` },
@@ -31,7 +31,7 @@ describe('generateCsvChunks', () => {
     ]);
   });
 
-  it('starts with the UTF-8 byte order mark (field case 19)', () => {
+  it('starts with the UTF-8 byte order mark', () => {
     const bytes = new TextEncoder().encode(exportCsv([{ note: 'καφές' }]));
 
     expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);

@@ -66,8 +66,8 @@ function listColumns(source: ExportSource, decimalMark: DecimalMark): CsvColumn[
 }
 
 /**
- * Yields a CSV file in chunks, so that the caller can release the thread between them. Excel expects
- * semicolons where the comma is the decimal mark.
+ * Yields a CSV file in chunks, so that the caller can yield to the event loop between them.
+ * Excel expects semicolons where the comma is the decimal mark.
  */
 export function* generateCsvChunks(
   source: ExportSource,

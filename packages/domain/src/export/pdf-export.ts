@@ -7,7 +7,7 @@ import { getSignedAmount } from './export-source';
 import { PDF_STYLES, type PdfDocument } from './pdf-document';
 import { renderCategory, renderSummaryPage } from './pdf-summary';
 
-/** In CSS pixels. The page's share is below its real height, as slack for the row estimate. */
+/** In CSS pixels. `PAGE_ROWS_HEIGHT` is below the page's height, since row heights are estimates. */
 const PAGE_ROWS_HEIGHT = 800;
 const ROW_PADDING_HEIGHT = 10;
 const LINE_HEIGHT = 14;
@@ -39,7 +39,7 @@ function paginateEntries(document: PdfDocument): Entry[][] {
       pages.push([]);
       remainingHeight = PAGE_ROWS_HEIGHT;
     }
-    pages[pages.length - 1]?.push(entry);
+    pages.at(-1)?.push(entry);
     remainingHeight -= rowHeight;
   }
   return pages;
@@ -83,7 +83,7 @@ function renderEntryPage(entries: readonly Entry[], title: string, document: Pdf
   </section>`;
 }
 
-/** Yields the HTML of a PDF export a page at a time, so that the caller can release the thread. */
+/** Yields the HTML of a PDF export a page at a time, so that the caller can yield to the event loop. */
 export function* generatePdfChunks(document: PdfDocument): Generator<string> {
   const { text } = document;
   yield `<!DOCTYPE html><html><head><meta charset="utf-8">

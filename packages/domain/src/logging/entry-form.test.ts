@@ -22,7 +22,7 @@ function listErrors(overrides) {
 }
 
 describe('createEntryFormSchema', () => {
-  it('reads a decimal comma (field case 1)', () => {
+  it('reads a decimal comma', () => {
     expect(parseForm({ amountText: '14,99' }, ',').data.amountMinor).toBe(1499);
   });
 

@@ -58,11 +58,11 @@ export type EntryFormFields = Pick<
 export function createEntryFormSchema(
   today: IsoDate,
   decimalMark: DecimalMark,
-  formatError: (error: EntryFormError) => string,
+  getErrorMessage: (error: EntryFormError) => string,
 ): z.ZodType<EntryFormFields, EntryFormValues> {
   return entryFormValuesSchema.transform((values, context) => {
     function reportError(path: (string | number)[], error: EntryFormError): never {
-      context.addIssue({ code: 'custom', path, message: formatError(error) });
+      context.addIssue({ code: 'custom', path, message: getErrorMessage(error) });
       return z.NEVER;
     }
 

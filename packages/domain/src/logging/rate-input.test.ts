@@ -24,7 +24,7 @@ describe('resolveRateInput', () => {
     expect(resolveRateInput(createRateInput('USD', profile, '.'), '.').rateToDefault).toBe('1');
   });
 
-  it('reads a decimal comma (field case 1)', () => {
+  it('reads a decimal comma', () => {
     expect(resolveRateInput({ ...yenInput, rateText: '0,0067' }, ',').rateToDefault).toBe('0.0067');
   });
 

@@ -1,6 +1,6 @@
 import { code as findIsoCurrency } from 'currency-codes';
 
-import { foldText } from '../statement/fold-text';
+import { foldText } from '../text/fold-text';
 import { CURRENCIES, type Currency, type CurrencyCode } from './currency';
 
 /**

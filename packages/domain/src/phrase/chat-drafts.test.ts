@@ -13,7 +13,7 @@ const unpriced = buildDraft({ note: 'Groceries', categoryId: 'groceries', date: 
 const uncategorized = buildDraft({ note: 'Okafor', amountMinor: 900 });
 
 describe('applyMessage', () => {
-  it('completes the asked purchase with a bare amount, keeping its date', () => {
+  it('completes the first draft with a bare amount, keeping its date', () => {
     const message = { drafts: [buildDraft({ amountMinor: 4200 })], categoryId: null };
     expect(applyMessage([unpriced], message, TODAY)).toEqual([{ ...unpriced, amountMinor: 4200 }]);
   });
@@ -30,7 +30,7 @@ describe('applyMessage', () => {
     expect(applyMessage([unpriced], message, TODAY)).toEqual([taxi, unpriced]);
   });
 
-  it('completes the asked purchase with a typed category name', () => {
+  it('completes the first draft with a typed category name', () => {
     const drafts = applyMessage([uncategorized], { drafts: [], categoryId: 'pets' }, TODAY);
     expect(drafts).toEqual([{ ...uncategorized, categoryId: 'pets' }]);
   });

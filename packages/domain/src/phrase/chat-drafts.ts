@@ -33,21 +33,21 @@ export function toEntryDrafts(drafts: readonly ChatDraft[], isPrivate: boolean):
   );
 }
 
-/** Returns `asked` completed by `message`, or null when the message is about something else. */
-function applyAnswer(asked: ChatDraft, message: ParsedMessage, today: IsoDate): ChatDraft | null {
+/** Returns `draft` completed by `message`, or null when the message is about something else. */
+function applyAnswer(draft: ChatDraft, message: ParsedMessage, today: IsoDate): ChatDraft | null {
   const [answer, ...otherDrafts] = message.drafts;
   if (otherDrafts.length > 0) return null;
-  const note = asked.note || (answer?.note ?? '');
+  const note = draft.note || (answer?.note ?? '');
 
   if (answer === undefined || answer.amountMinor === null) {
     const categoryId = answer?.categoryId ?? message.categoryId;
-    return asked.categoryId === null && categoryId !== null ? { ...asked, categoryId, note } : null;
+    return draft.categoryId === null && categoryId !== null ? { ...draft, categoryId, note } : null;
   }
-  const categoryId = asked.categoryId ?? answer.categoryId;
+  const categoryId = draft.categoryId ?? answer.categoryId;
   const isSamePurchase = answer.categoryId === null || answer.categoryId === categoryId;
-  if (asked.amountMinor !== null || !isSamePurchase) return null;
-  const date = answer.date === today ? asked.date : answer.date;
-  return { ...answer, categoryId, note, date, isRefund: asked.isRefund || answer.isRefund };
+  if (draft.amountMinor !== null || !isSamePurchase) return null;
+  const date = answer.date === today ? draft.date : answer.date;
+  return { ...answer, categoryId, note, date, isRefund: draft.isRefund || answer.isRefund };
 }
 
 /**
@@ -59,9 +59,9 @@ export function applyMessage(
   message: ParsedMessage,
   today: IsoDate,
 ): ChatDraft[] | null {
-  const [asked, ...waiting] = drafts;
-  const answered = asked && applyAnswer(asked, message, today);
-  if (answered) return [answered, ...waiting];
+  const [firstDraft, ...queuedDrafts] = drafts;
+  const completedDraft = firstDraft && applyAnswer(firstDraft, message, today);
+  if (completedDraft) return [completedDraft, ...queuedDrafts];
   return message.drafts.length > 0 ? [...message.drafts, ...drafts] : null;
 }
 

@@ -11,7 +11,7 @@ import { recordingSchema } from './recording';
 
 export const MAX_PHRASE_LENGTH = 500;
 
-/** What the phone knows and the phrase leaves out. */
+/** The client's defaults for the values that a phrase omits. */
 const phraseContextSchema = z.object({
   today: isoDateSchema,
   /** Applies to amounts that name no currency. */

@@ -3,8 +3,8 @@ import Big from 'big.js';
 import { toMinorUnits, validateAmount, type AmountResult } from '../money/amount';
 import { getMinorDigits, isKnownCurrency, type CurrencyCode } from '../money/currency';
 import type { DecimalMark } from '../money/decimal-text';
+import { foldText } from '../text/fold-text';
 import { parseDirectionMarker, type Direction } from './direction-terms';
-import { foldText } from './fold-text';
 
 export interface AmountCell {
   /** Digits with their "." and "," separators, which only the whole file can disambiguate. */

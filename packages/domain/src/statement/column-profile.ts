@@ -1,8 +1,8 @@
+import { DATE_ORDERS, isDateCell, parseDateCell } from '../calendar/date-cell';
 import { isKnownCurrency } from '../money/currency';
 import { mapInSlices } from '../scheduling/map-in-slices';
 import { isZeroAmount, parseAmountCell, type AmountCell } from './amount-cell';
 import type { StatementRow } from './csv-rows';
-import { DATE_ORDERS, isDateCell, parseDateCell } from './date-cell';
 import { createIndicatorReader } from './direction-terms';
 import { getHeaderRoles, type HeaderRole } from './header-terms';
 import { getColumnTexts, type StatementTable } from './statement-table';

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 
+import { isDateCell } from '../calendar/date-cell';
 import { MAX_IMPORT_ROW_COUNT } from '../documents/import-batch';
 import { mapInSlices } from '../scheduling/map-in-slices';
 import { yieldToEventLoop } from '../scheduling/yield-to-event-loop';
 import { parseAmountCell } from './amount-cell';
-import { isDateCell } from './date-cell';
 import { StatementError } from './statement-error';
 
 export interface StatementRow {
@@ -18,7 +18,7 @@ export interface StatementRow {
 const DELIMITERS = [',', ';', '\t', '|'];
 const DETECTION_CHARACTER_COUNT = 8192;
 const MAX_COLUMN_COUNT = 128;
-/** Leaves room for title, header and footer rows; the exact limit is checked on the table's body. */
+/** Allows for title, header and footer rows; the exact limit is checked on the table's body. */
 const MAX_PARSED_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 200;
 /** Allows for blank rows and multi-line cells, and bounds the parser's work. */
 const MAX_LINE_COUNT = MAX_IMPORT_ROW_COUNT * 20;

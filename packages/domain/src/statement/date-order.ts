@@ -1,6 +1,11 @@
+import {
+  DATE_ORDERS,
+  parseDateCell,
+  type DateCellOptions,
+  type DateOrder,
+} from '../calendar/date-cell';
 import type { IsoDate } from '../calendar/dates';
 import { mapInSlices } from '../scheduling/map-in-slices';
-import { DATE_ORDERS, parseDateCell, type DateCellOptions, type DateOrder } from './date-cell';
 
 interface DateReading {
   order: DateOrder;

@@ -1,4 +1,4 @@
-import { foldText } from './fold-text';
+import { foldText } from '../text/fold-text';
 
 export type Direction = 'debit' | 'credit';
 

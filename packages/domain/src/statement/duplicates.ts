@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { shiftDate, type DateRange } from '../calendar/dates';
 import type { Entry } from '../documents/entry';
 import { mapInSlices } from '../scheduling/map-in-slices';
@@ -13,7 +15,6 @@ const DESCRIPTION_PREFIX_LENGTH = 10;
 const MAX_DAY_DISTANCE = 3;
 /** Nearest first; earlier before later, because a bank books a purchase after it is made. */
 const DAY_OFFSETS = [0, -1, 1, -2, 2, -MAX_DAY_DISTANCE, MAX_DAY_DISTANCE];
-const DAY_MS = 86_400_000;
 
 /** Returns the dates of the entries that can match a transaction in `range`. */
 export function getMatchingRange({ start, end }: DateRange): DateRange {
@@ -35,7 +36,8 @@ function getIndexKey(
   isCredit: boolean,
   dayOffset: number,
 ): string {
-  return `${isCredit ? -amountMinor : amountMinor} ${currency} ${Date.parse(date) / DAY_MS + dayOffset}`;
+  const dayNumber = Date.parse(date) / millisecondsInDay + dayOffset;
+  return `${isCredit ? -amountMinor : amountMinor} ${currency} ${dayNumber}`;
 }
 
 async function indexEntries(

@@ -1,10 +1,10 @@
+import { DATE_ORDERS, parseDateCell, type DateOrder } from '../calendar/date-cell';
 import type { IsoDate } from '../calendar/dates';
 import { toMinorUnits } from '../money/amount';
 import type { DecimalMark } from '../money/decimal-text';
 import { maskCardNumbers } from '../text/mask-card-numbers';
 import { parseAmountCell } from './amount-cell';
 import { sampleRows } from './column-profile';
-import { DATE_ORDERS, parseDateCell, type DateOrder } from './date-cell';
 import type { StatementMapping } from './statement-mapping';
 import { getColumnTexts, type StatementTable } from './statement-table';
 

@@ -1,4 +1,4 @@
-import { foldText } from './fold-text';
+import { foldText } from '../text/fold-text';
 
 /**
  * Column-name vocabulary in the languages of the main banking markets. Patterns match the output of

@@ -46,7 +46,7 @@ describe('duplicates', () => {
     ['an imported entry on another day', { mode: 'import', date: '2026-08-02' }, null],
     ['an entry in another currency', { currency: 'EUR' }, null],
     ['a refund', { isRefund: true }, null],
-  ])('flags the same amount as %s accordingly', async (_, overrides, expectedKind) => {
+  ])('classifies a row with the same amount as %s', async (_, overrides, expectedKind) => {
     expect(await getDuplicateKinds([COFFEE_LINE], overrides)).toEqual([expectedKind]);
   });
 

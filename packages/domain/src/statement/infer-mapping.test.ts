@@ -19,7 +19,7 @@ describe('decimal mark', () => {
     ).toEqual([11070, 11662]);
   });
 
-  it('is left open when every amount has three digits after the usual decimal mark', async () => {
+  it('is null when every amount has three digits after the usual decimal mark', async () => {
     const mapping = await inferStatementMapping([
       'Date,Description,Amount',
       '2026-03-14,Lunch,-12.500',
@@ -38,7 +38,7 @@ describe('date order', () => {
     expect(transactions.map(({ date }) => date)).toEqual(['2026-12-01', '2026-12-31']);
   });
 
-  it('is left open when the file does not settle it', async () => {
+  it('is null when the file is ambiguous', async () => {
     expect((await inferStatementMapping([HEADER, '01/02/2026;Lunch;-1'])).dateOrder).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
+import { isDateCell } from '../calendar/date-cell';
 import { getRatio, sampleRows } from './column-profile';
-import { isDateCell } from './date-cell';
 import { getHeaderRoles } from './header-terms';
 import { getColumnTexts, type StatementTable } from './statement-table';
 

@@ -37,13 +37,11 @@ describe('readTransactions', () => {
     },
   );
 
-  it('masks card numbers in descriptions and in skipped rows', async () => {
-    const reading = await readStatement([
-      ...VALID_LINES,
-      '2026-03-16,Card 4111 1111 1111 1111,-1.00,Done',
-      '4111111111111111,,,',
-    ]);
-    expect(JSON.stringify(reading)).not.toContain('1111');
+  it.each([
+    ['a description', '2026-03-16,Card 4111 1111 1111 1111,-1.00,Done'],
+    ['a skipped row', '4111111111111111,,,'],
+  ])('masks a card number in %s', async (_, line) => {
+    expect(JSON.stringify(await readStatement([...VALID_LINES, line]))).not.toContain('1111');
   });
 });
 

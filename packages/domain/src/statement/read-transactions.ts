@@ -1,3 +1,4 @@
+import { parseDateCell } from '../calendar/date-cell';
 import type { IsoDate } from '../calendar/dates';
 import { MAX_NOTE_LENGTH } from '../documents/entry';
 import type { AmountError } from '../money/amount';
@@ -7,7 +8,6 @@ import { maskCardNumbers } from '../text/mask-card-numbers';
 import { convertCellToMinor, isZeroAmount, parseAmountCell, type AmountCell } from './amount-cell';
 import { getRatio, isBlankCell, sampleRows } from './column-profile';
 import type { StatementRow } from './csv-rows';
-import { parseDateCell } from './date-cell';
 import { createIndicatorReader, type Direction } from './direction-terms';
 import { getHeaderRoles } from './header-terms';
 import { hasShiftedCells, isBalanceRow, isFailedStatus, isTotalRow } from './row-kinds';

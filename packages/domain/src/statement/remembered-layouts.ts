@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { isDateCell } from '../calendar/date-cell';
 import { maskCardNumbers } from '../text/mask-card-numbers';
 import { parseAmountCell } from './amount-cell';
 import { hasDateAndAmount } from './csv-rows';
-import { isDateCell } from './date-cell';
 import { inferMapping } from './infer-mapping';
 import { statementMappingSchema, type StatementMapping } from './statement-mapping';
 import type { StatementTable } from './statement-table';

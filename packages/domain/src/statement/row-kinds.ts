@@ -1,5 +1,5 @@
+import { foldText } from '../text/fold-text';
 import type { StatementRow } from './csv-rows';
-import { foldText } from './fold-text';
 import type { ColumnMapping } from './statement-mapping';
 
 /** Matches a whole cell apart from a trailing date, so "Balance transfer fee" stays a transaction. */

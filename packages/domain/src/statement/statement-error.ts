@@ -17,7 +17,7 @@ const MESSAGE_BY_CODE = {
 
 export type StatementErrorCode = keyof typeof MESSAGE_BY_CODE;
 
-/** A refusal of the whole file. The app words `code` for the user. */
+/** A refusal of the whole file. The app translates `code` for the user. */
 export class StatementError extends Error {
   readonly code: StatementErrorCode;
 

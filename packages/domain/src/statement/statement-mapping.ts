@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { DATE_ORDERS } from '../calendar/date-cell';
 import { currencyCodeSchema } from '../money/currency';
-import { DATE_ORDERS } from './date-cell';
 
 const columnIndexSchema = z.int().nonnegative();
 

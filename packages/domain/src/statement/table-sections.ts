@@ -1,6 +1,6 @@
+import { isDateCell } from '../calendar/date-cell';
 import { parseAmountCell } from './amount-cell';
 import type { StatementRow } from './csv-rows';
-import { isDateCell } from './date-cell';
 import { getHeaderRoles, type HeaderRole } from './header-terms';
 
 const ALIGNED_ROLES: HeaderRole[] = ['date', 'debit', 'credit', 'amount', 'payee', 'description'];

@@ -50,7 +50,7 @@ export function getBuiltInTable(): TermTable<CategoryKey> {
   return builtInTable;
 }
 
-/** Suggests a default category from keywords and brands alone, where no user data is at hand. */
+/** Suggests a default category from keywords and brands alone, without user data. */
 export function findBuiltInCategory(text: string): CategoryKey | null {
   return findBestTerm(splitWords(text), [getBuiltInTable()])?.categoryId ?? null;
 }

@@ -29,7 +29,7 @@ describe('keywords and brands', () => {
     expect(suggestCategory(text)).toBe(expected);
   });
 
-  it('knows brands from the generated vocabulary', () => {
+  it('matches a brand of the generated vocabulary', () => {
     expect(suggestCategory('PIGGLY WIGGLY 0042')).toBe('groceries');
   });
 
@@ -37,19 +37,19 @@ describe('keywords and brands', () => {
     expect(suggestCategory('UBER EATS')).toBe('dining');
   });
 
-  it('files a product under its own category wherever it is bought', () => {
+  it('prefers a product to its merchant', () => {
     expect(suggestCategory('gas at Costco')).toBe('transport');
   });
 
-  it('files food under the category of the place', () => {
+  it('prefers the merchant to the food bought there', () => {
     expect(suggestCategory('pizza from Tesco')).toBe('groceries');
   });
 
-  it('keeps the category of food eaten at a place that is no shop or restaurant', () => {
+  it('prefers food to a location that is no shop or restaurant', () => {
     expect(suggestCategory('coffee at the gym')).toBe('dining');
   });
 
-  it('files a dish under Dining when a merchant’s name only modifies it', () => {
+  it('prefers a dish to a merchant’s name that modifies it', () => {
     expect(suggestCategory('gas station coffee')).toBe('dining');
   });
 
@@ -84,7 +84,7 @@ describe('history', () => {
       history: pairs.map(([text, categoryId]) => ({ text, categoryId })),
     });
 
-  it('learns an unknown merchant', () => {
+  it('matches an unknown merchant from the history', () => {
     const suggestCategory = createSuggester(['Okafor & Sons', 'housing']);
     expect(suggestCategory('stuff from okafor and sons')).toBe('housing');
   });
@@ -106,11 +106,11 @@ describe('history', () => {
     expect(suggestCategory('MOKA LOKA 0457 DALLAS')).toBe('fun');
   });
 
-  it('does not spread a correction to a longer built-in term', () => {
+  it('does not apply a correction to a longer built-in term', () => {
     expect(createSuggester(['Uber', 'travel'])('Uber Eats')).toBe('dining');
   });
 
-  it('does not spread an accepted suggestion to other products', () => {
+  it('does not apply an accepted suggestion to other products', () => {
     expect(createSuggester(['Costco', 'groceries'])('gas at Costco')).toBe('transport');
   });
 });

@@ -62,7 +62,7 @@ function buildSuggester({ categories, history = [] }: SuggesterSources): Categor
     const merchant = getMerchantTerm(words);
     if (seenMerchants.has(merchant)) continue;
     seenMerchants.add(merchant);
-    // Only a correction spreads to other texts: filing Costco under Groceries says nothing about
+    // Only a correction applies to longer texts: accepting Groceries for Costco must not change
     // "gas at Costco".
     if (findCategory(words, [builtInTable]) !== categoryId) {
       corrections.add(merchant, { categoryId, priority: TermPriority.correction });
@@ -79,7 +79,7 @@ function buildSuggester({ categories, history = [] }: SuggesterSources): Categor
 }
 
 /**
- * Creates the one category suggestion for chat, voice, receipts and imports: the user's history,
+ * Creates the category suggester for chat, voice, receipts and imports: the user's history,
  * then their category names, then keywords and brands. Its tables are built on the first call.
  */
 export function createCategorySuggester(sources: SuggesterSources): CategorySuggester {

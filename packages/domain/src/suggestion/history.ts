@@ -1,6 +1,6 @@
 import type { Entry } from '../documents/entry';
 
-/** A note, description or item label, and the category that the user left it in. */
+/** A note, description or item label, and the category that it is saved under. */
 export interface CategorizedText {
   text: string;
   categoryId: string;
@@ -12,7 +12,7 @@ const MAX_HISTORY_ENTRY_COUNT = 1500;
 export function listCategorizedTexts(entries: readonly Entry[]): CategorizedText[] {
   return (
     entries
-      // An import files unknown merchants under Other, which is no decision of the user's.
+      // 'other' is an import's fallback category, not the user's choice.
       .filter((entry) => entry.mode !== 'import' || entry.categoryId !== 'other')
       .slice(0, MAX_HISTORY_ENTRY_COUNT)
       .flatMap(({ note, categoryId, items }) => [

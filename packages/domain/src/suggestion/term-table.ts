@@ -4,7 +4,7 @@ export const TermPriority = {
   hint: 1,
   /** Retailers that sell everything ("milk at Target"), and one-word brands that may be a town. */
   generalRetailer: 2,
-  /** Takes the category of the place: "wine at the restaurant", "pizza from Tesco". */
+  /** Takes the merchant's category: "wine at the restaurant", "pizza from Tesco". */
   foodOrDrink: 3,
   merchant: 4,
   /** Keeps its category wherever it is bought: "gas at Costco", "lunch at the hotel". */
@@ -31,7 +31,7 @@ interface TermMatch<CategoryId extends string> {
 /** Terms of one or more words, as returned by `splitWords` and joined by spaces. */
 export class TermTable<CategoryId extends string = string> {
   private readonly terms = new Map<string, Term<CategoryId>>();
-  /** Every proper word prefix of a term, so that a lookup stops at the first dead end. */
+  /** Every proper word prefix of a term, so that a lookup stops at the first unknown prefix. */
   private readonly prefixes = new Set<string>();
 
   /** Adds `text` unless it is already present. */
@@ -70,7 +70,7 @@ function matchLongest<CategoryId extends string>(
 }
 
 /**
- * Returns the highest-priority term in `words`. A longer term hides the terms inside
+ * Returns the highest-priority term in `words`. A longer term overrides the terms inside
  * it ("uber eats"), and an earlier table wins a tie in length. Of equal priorities the first wins
  * ("taxi to dinner"), except in a compound noun, whose last word is its head ("school bus").
  */
@@ -82,7 +82,7 @@ export function findBestTerm<CategoryId extends string>(
   let index = 0;
   while (index < words.length) {
     const match = matchLongest(words, index, tables);
-    // "After the gym" tells when, not what.
+    // In "after the gym", the term is a time reference.
     const isTimeReference = TIME_PREPOSITIONS.has(words[index - 1] ?? '');
     if (match && !isTimeReference && (!best || outranksMatch(words, match, best))) best = match;
     index = match ? match.endIndex : index + 1;
@@ -95,21 +95,21 @@ function outranksMatch(
   { term, startIndex }: TermMatch<string>,
   earlier: TermMatch<string>,
 ): boolean {
-  // The gym is only the setting of "coffee at the gym".
-  const isSettingOfFood =
+  // In "coffee at the gym", the later term is only a location.
+  const isLocationOfFood =
     earlier.term.priority === TermPriority.foodOrDrink &&
     term.priority < TermPriority.categoryName &&
     !FOOD_CATEGORY_IDS.has(term.categoryId) &&
     words.slice(earlier.endIndex, startIndex).some((word) => PREPOSITIONS.has(word));
-  if (isSettingOfFood) return false;
-  // Likewise the merchant of "gas station coffee".
-  const isDishOfMerchant =
+  if (isLocationOfFood) return false;
+  // In "gas station coffee", the merchant only modifies the dish.
+  const isMerchantModifier =
     earlier.term.priority === TermPriority.merchant &&
     !FOOD_CATEGORY_IDS.has(earlier.term.categoryId) &&
     term.categoryId === 'dining' &&
     term.priority >= TermPriority.foodOrDrink &&
     startIndex === earlier.endIndex;
-  if (isDishOfMerchant) return true;
+  if (isMerchantModifier) return true;
   if (term.priority !== earlier.term.priority) return term.priority > earlier.term.priority;
   const isNoun =
     term.priority === TermPriority.product || term.priority === TermPriority.foodOrDrink;

@@ -1,6 +1,6 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+import { foldText } from '../text/fold-text';
+
 const APOSTROPHES = /['’`]/g;
-const NON_ASCII = /[^ -~]/;
 const WORD = /[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+/g;
 
 /**
@@ -8,10 +8,7 @@ const WORD = /[a-z0-9\u00df-\u1fff\u3040-\ud7ff]+/g;
  * so "Barnes & Noble" and "barnes and noble" give the same words.
  */
 export function splitWords(text: string): string[] {
-  const unaccented = NON_ASCII.test(text)
-    ? text.normalize('NFKD').replace(COMBINING_MARKS, '')
-    : text;
-  const words = unaccented.toLowerCase().replace(APOSTROPHES, '').match(WORD) ?? [];
+  const words = foldText(text).replace(APOSTROPHES, '').match(WORD) ?? [];
   return words.filter((word) => word !== 'and' && word !== 'the');
 }
 

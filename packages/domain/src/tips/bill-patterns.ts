@@ -3,7 +3,7 @@ import type { CategoryKey } from '../documents/category';
 import type { Entry } from '../documents/entry';
 import { getPeriod } from '../spending/spending-history';
 import {
-  getMerchantKey,
+  getNoteKey,
   groupPurchases,
   listPurchases,
   sumPurchases,
@@ -13,7 +13,7 @@ import {
 } from './pattern';
 
 const SUBSCRIPTIONS_ID: CategoryKey = 'subscriptions';
-/** Rent cannot be negotiated back down, so its rise is no saving. */
+/** Excluded from price rises, since a rent increase cannot be reversed. */
 const HOUSING_ID: CategoryKey = 'housing';
 
 const MIN_SUBSCRIPTION_COUNT = 3;
@@ -22,7 +22,7 @@ const MIN_BILLING_GAP_DAYS = 25;
 const MAX_BILLING_GAP_DAYS = 35;
 
 function getBillKey(entry: Entry): string {
-  return entry.recurringId ?? getMerchantKey(entry);
+  return entry.recurringId ?? getNoteKey(entry);
 }
 
 export function findStackedSubscriptions({ entries, today, target }: PatternInput): Pattern[] {

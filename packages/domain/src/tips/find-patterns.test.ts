@@ -8,7 +8,7 @@ import { findPatterns, hasEnoughData } from './find-patterns';
 const TODAY = '2026-03-21';
 const WEEKDAYS = ['02', '03', '04', '05', '09', '10', '11', '12'].map((day) => `2026-03-${day}`);
 
-function repeatOn(dates, fields) {
+function buildFieldsForDates(dates, fields) {
   return dates.map((date) => ({ date, ...fields }));
 }
 
@@ -17,8 +17,8 @@ function listRecentDates(dayCount) {
 }
 
 /** Finds the patterns in `entryFields` on top of three months of even grocery spending. */
-function findInHistory(entryFields, budgets = []) {
-  const groceries = repeatOn(listRecentDates(90), { amountMinor: 4000 });
+function findPatternsInHistory(entryFields, budgets = []) {
+  const groceries = buildFieldsForDates(listRecentDates(90), { amountMinor: 4000 });
   const entries = [...groceries, ...entryFields].map(buildEntry).sort(compareEntries);
   return findPatterns({
     entries,
@@ -31,27 +31,31 @@ function findInHistory(entryFields, budgets = []) {
 
 describe('findPatterns', () => {
   it('finds nothing in even spending', () => {
-    expect(findInHistory([])).toEqual([]);
+    expect(findPatternsInHistory([])).toEqual([]);
   });
 
   it('finds a rising category and proposes half of the rise', () => {
     const fields = { categoryId: 'transport', amountMinor: 6000 };
     const dates = ['2026-01-05', '2026-02-05', ...WEEKDAYS.slice(0, 3)];
 
-    expect(findInHistory(repeatOn(dates, fields))).toMatchObject([
+    expect(findPatternsInHistory(buildFieldsForDates(dates, fields))).toMatchObject([
       { kind: 'risingCategory', usualMinor: 6000, recentMinor: 18_000, monthlySavingMinor: 6000 },
     ]);
   });
 
   it('does not take one large purchase as a rise', () => {
-    const usual = repeatOn(['2026-01-05', '2026-02-05'], { categoryId: 'health' });
+    const usual = buildFieldsForDates(['2026-01-05', '2026-02-05'], { categoryId: 'health' });
 
-    expect(findInHistory([...usual, { categoryId: 'health', amountMinor: 90_000 }])).toEqual([]);
+    expect(
+      findPatternsInHistory([...usual, { categoryId: 'health', amountMinor: 90_000 }]),
+    ).toEqual([]);
   });
 
   it('finds frequent small purchases', () => {
     expect(
-      findInHistory(repeatOn(WEEKDAYS, { categoryId: 'dining', amountMinor: 450 })),
+      findPatternsInHistory(
+        buildFieldsForDates(WEEKDAYS, { categoryId: 'dining', amountMinor: 450 }),
+      ),
     ).toMatchObject([
       { kind: 'smallPurchases', purchaseCount: 8, totalMinor: 3600, monthlySavingMinor: 900 },
     ]);
@@ -59,7 +63,9 @@ describe('findPatterns', () => {
 
   it('does not propose cutting small purchases in an essential category', () => {
     expect(
-      findInHistory(repeatOn(WEEKDAYS, { categoryId: 'transport', amountMinor: 450 })),
+      findPatternsInHistory(
+        buildFieldsForDates(WEEKDAYS, { categoryId: 'transport', amountMinor: 450 }),
+      ),
     ).toEqual([]);
   });
 
@@ -71,21 +77,27 @@ describe('findPatterns', () => {
       note: `Noodle Bar #${index}`,
     }));
 
-    expect(findInHistory(visits)).toMatchObject([{ kind: 'frequentMerchant', purchaseCount: 4 }]);
+    expect(findPatternsInHistory(visits)).toMatchObject([
+      { kind: 'frequentMerchant', purchaseCount: 4 },
+    ]);
   });
 
   it('gives one tip for frequent small purchases at one merchant', () => {
-    const coffees = repeatOn(WEEKDAYS, { categoryId: 'dining', amountMinor: 450, note: 'Coffee' });
+    const coffees = buildFieldsForDates(WEEKDAYS, {
+      categoryId: 'dining',
+      amountMinor: 450,
+      note: 'Coffee',
+    });
 
-    expect(findInHistory(coffees)).toMatchObject([{ kind: 'smallPurchases' }]);
+    expect(findPatternsInHistory(coffees)).toMatchObject([{ kind: 'smallPurchases' }]);
   });
 
   it('finds a weekend spike', () => {
     const dates = ['2026-03-07', '2026-03-14', '2026-03-15'];
 
-    expect(findInHistory(repeatOn(dates, { categoryId: 'fun', amountMinor: 4000 }))).toMatchObject([
-      { kind: 'weekendSpike', weekendDayMinor: 1500, monthlySavingMinor: 3000 },
-    ]);
+    expect(
+      findPatternsInHistory(buildFieldsForDates(dates, { categoryId: 'fun', amountMinor: 4000 })),
+    ).toMatchObject([{ kind: 'weekendSpike', weekendDayMinor: 1500, monthlySavingMinor: 3000 }]);
   });
 
   it('finds stacked subscriptions and proposes the cheapest', () => {
@@ -99,7 +111,7 @@ describe('findPatterns', () => {
       amountMinor,
     }));
 
-    expect(findInHistory(subscriptions)).toMatchObject([
+    expect(findPatternsInHistory(subscriptions)).toMatchObject([
       { kind: 'stackedSubscriptions', subscriptionCount: 3, name: 'News', monthlySavingMinor: 800 },
     ]);
   });
@@ -108,7 +120,7 @@ describe('findPatterns', () => {
     const fields = { categoryId: 'subscriptions', note: 'Video' };
 
     expect(
-      findInHistory([
+      findPatternsInHistory([
         { ...fields, date: '2026-02-10', amountMinor: 1299 },
         { ...fields, date: '2026-03-10', amountMinor: 1599 },
       ]),
@@ -124,7 +136,7 @@ describe('findPatterns', () => {
     };
 
     expect(
-      findInHistory([
+      findPatternsInHistory([
         { ...fields, date: '2026-02-10', rateToDefault: '1.0' },
         { ...fields, date: '2026-03-10', rateToDefault: '1.3' },
       ]),
@@ -134,7 +146,7 @@ describe('findPatterns', () => {
   it('finds a limit that the current pace will pass', () => {
     const budget = buildBudget({ categoryLimits: { groceries: 100_000 } });
 
-    expect(findInHistory([], [budget])).toMatchObject([
+    expect(findPatternsInHistory([], [budget])).toMatchObject([
       { kind: 'limitAtRisk', projectedMinor: 124_000, monthlySavingMinor: 24_000 },
     ]);
   });
@@ -142,13 +154,15 @@ describe('findPatterns', () => {
   it('caps the saving for a passed limit at a quarter of the spend', () => {
     const budget = buildBudget({ categoryLimits: { dining: 1000 } });
 
-    expect(findInHistory([{ categoryId: 'dining', amountMinor: 8000 }], [budget])).toMatchObject([
-      { kind: 'limitPassed', monthlySavingMinor: 2000 },
-    ]);
+    expect(
+      findPatternsInHistory([{ categoryId: 'dining', amountMinor: 8000 }], [budget]),
+    ).toMatchObject([{ kind: 'limitPassed', monthlySavingMinor: 2000 }]);
   });
 
   it('does not propose pausing an essential category that passed its limit', () => {
-    expect(findInHistory([], [buildBudget({ categoryLimits: { groceries: 1000 } })])).toEqual([]);
+    expect(
+      findPatternsInHistory([], [buildBudget({ categoryLimits: { groceries: 1000 } })]),
+    ).toEqual([]);
   });
 });
 
@@ -157,9 +171,9 @@ describe('hasEnoughData', () => {
     ['nine days of entries', listRecentDates(9), false],
     ['ten entries on one day', Array(10).fill(TODAY), false],
     ['ten days of entries', listRecentDates(10), true],
-  ])('for %s', (_description, dates, expected) => {
-    expect(hasEnoughData({ entries: repeatOn(dates, {}).map(buildEntry), today: TODAY })).toBe(
-      expected,
-    );
+  ])('checks %s', (_description, dates, expected) => {
+    expect(
+      hasEnoughData({ entries: buildFieldsForDates(dates, {}).map(buildEntry), today: TODAY }),
+    ).toBe(expected);
   });
 });

@@ -1,5 +1,5 @@
-import { roundToWholeUnits } from '../budget/whole-units';
 import { countDaysBetween } from '../calendar/dates';
+import { roundToWholeUnits } from '../money/whole-units';
 import { getPeriod } from '../spending/spending-history';
 import { findPriceRises, findStackedSubscriptions } from './bill-patterns';
 import {

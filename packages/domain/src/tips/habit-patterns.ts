@@ -9,7 +9,7 @@ import {
 } from '../spending/spending-history';
 import { summarizeSpending } from '../spending/summarize-spending';
 import {
-  getMerchantKey,
+  getNoteKey,
   groupPurchases,
   listPurchases,
   sumPurchases,
@@ -87,7 +87,7 @@ export function findFrequentMerchants(input: PatternInput): Pattern[] {
   const otherPurchases = listOptionalPurchases(input).filter(
     ({ entry }) => !coveredIds.has(entry.id),
   );
-  return [...groupPurchases(otherPurchases, getMerchantKey).values()]
+  return [...groupPurchases(otherPurchases, getNoteKey).values()]
     .filter((purchases) => purchases.length >= MIN_MERCHANT_PURCHASE_COUNT)
     .map((purchases) => ({
       kind: 'frequentMerchant',

@@ -5,7 +5,7 @@ import { summarizeSpending } from '../spending/summarize-spending';
 import { HABIT_SAVING_SHARE } from './habit-patterns';
 import type { Pattern, PatternInput } from './pattern';
 
-/** A projection from fewer days or entries than these is noise. */
+/** A projection from fewer days or entries than these is unreliable. */
 const MIN_PROJECTION_DAY = 7;
 const MIN_PROJECTION_ENTRY_COUNT = 3;
 
@@ -24,7 +24,7 @@ export function findLimitOverruns(input: PatternInput): Pattern[] {
       everyday.categories.get(categoryId) ?? {};
     const facts = { categoryId, limitMinor, spentMinor };
     if (spentMinor > limitMinor) {
-      // The advice is to pause the category, which nobody can do with groceries or medicine.
+      // The advice is to pause the category, which is impossible for an essential one.
       if (categories.some(({ id, isEssential }) => id === categoryId && isEssential)) return [];
       const savingMinor = Math.min(spentMinor - limitMinor, everydayMinor * HABIT_SAVING_SHARE);
       return { kind: 'limitPassed', ...facts, monthlySavingMinor: savingMinor };

@@ -62,7 +62,7 @@ export function groupPurchases(
 }
 
 /** Keeps only the letters of the note, since bank descriptions vary in their reference numbers. */
-export function getMerchantKey(entry: Entry): string {
+export function getNoteKey(entry: Entry): string {
   return entry.note
     .toLowerCase()
     .replace(/[^\p{L}]+/gu, ' ')

@@ -1,6 +1,6 @@
 import { PERSONALITIES } from '../documents/pet';
-import { ADVICE_TEMPLATES } from './tip-voices';
-import { wordTip } from './word-tip';
+import { ADVICE_TEMPLATES } from './advice-templates';
+import { formatTip } from './format-tip';
 
 const OPTIONS = { personality: 'strict', categoryName: 'Dining', currency: 'USD', locale: 'en-US' };
 const FACTS = {
@@ -21,24 +21,24 @@ const FACTS = {
   projectedMinor: 13_000,
 };
 
-describe('wordTip', () => {
+describe('formatTip', () => {
   it('quotes the figures of the pattern as evidence', () => {
-    expect(wordTip({ kind: 'priceRise', ...FACTS }, OPTIONS).evidence).toBe(
+    expect(formatTip({ kind: 'priceRise', ...FACTS }, OPTIONS).evidence).toBe(
       'The monthly price went from $12.99 to $15.99.',
     );
   });
 
   it('names an unnamed bill by its category', () => {
-    expect(wordTip({ kind: 'priceRise', ...FACTS, name: '' }, OPTIONS).title).toBe(
+    expect(formatTip({ kind: 'priceRise', ...FACTS, name: '' }, OPTIONS).title).toBe(
       'A bill in Dining costs more',
     );
   });
 
   it.each(Object.keys(ADVICE_TEMPLATES.kind))(
-    'words %s differently for each personality',
+    'formats %s differently for each personality',
     (kind) => {
       const lines = PERSONALITIES.map(
-        (personality) => wordTip({ kind, ...FACTS }, { ...OPTIONS, personality }).advice,
+        (personality) => formatTip({ kind, ...FACTS }, { ...OPTIONS, personality }).advice,
       );
 
       expect(new Set(lines).size).toBe(PERSONALITIES.length);

@@ -1,6 +1,6 @@
 const NON_ASCII = /[^ -~]/;
 
-/** Lower-cases `text`, converts full-width forms and removes Latin diacritics, for vocabulary lookups. */
+/** Lower-cases `text`, converts full-width forms and removes Latin diacritics, for comparison. */
 export function foldText(text: string): string {
   const lowerCaseText = text.trim().toLowerCase();
   if (!NON_ASCII.test(lowerCaseText)) return lowerCaseText;

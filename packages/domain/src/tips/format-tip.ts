@@ -2,8 +2,8 @@ import type { Personality } from '../documents/pet';
 import { formatAmount } from '../money/amount';
 import type { CurrencyCode } from '../money/currency';
 import { fillTemplate } from '../pet/voices/voices';
+import { ADVICE_TEMPLATES } from './advice-templates';
 import type { Pattern } from './pattern';
-import { ADVICE_TEMPLATES } from './tip-voices';
 import type { Tip } from './tips-contracts';
 
 const MAX_NAME_LENGTH = 40;
@@ -86,8 +86,8 @@ function describePattern(pattern: Pattern, options: WordingOptions): Description
   }
 }
 
-/** Words `pattern` from templates. The AI service may reword the advice, and nothing else. */
-export function wordTip(pattern: Pattern, options: WordingOptions): Tip {
+/** Formats `pattern` with templates. The AI service may reword the advice, and nothing else. */
+export function formatTip(pattern: Pattern, options: WordingOptions): Tip {
   const { kind, categoryId, monthlySavingMinor } = pattern;
   const { title, evidence, values } = describePattern(pattern, options);
   const template = ADVICE_TEMPLATES[options.personality][kind];

@@ -1,5 +1,5 @@
-import { allocateAmount } from '../money/allocation';
-import { getMinorDigits, type CurrencyCode } from '../money/currency';
+import { allocateAmount } from './allocation';
+import { getMinorDigits, type CurrencyCode } from './currency';
 
 function getUnitMinor(currency: CurrencyCode): number {
   return 10 ** getMinorDigits(currency);

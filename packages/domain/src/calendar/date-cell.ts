@@ -1,5 +1,7 @@
-import type { IsoDate } from '../calendar/dates';
-import { foldText } from './fold-text';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { foldText } from '../text/fold-text';
+import type { IsoDate } from './dates';
 
 export const DATE_ORDERS = ['DMY', 'MDY', 'YMD'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -14,7 +16,6 @@ type DateFields = [year: string | undefined, month: string | undefined, day: str
 const MAX_CELL_LENGTH = 48;
 const TWO_DIGIT_YEAR_PIVOT = 70;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
-const DAY_MS = 86_400_000;
 
 /** Month names and abbreviations in the main Western European languages, after `foldText`. */
 const MONTH_PATTERNS = [
@@ -78,7 +79,7 @@ function getNamedMonthFields(tokens: string[], nameIndex: number): DateFields | 
 function getCompactFields(digits: string, order: DateOrder): DateFields | null {
   const serialNumber = /^[345]\d{4}$/.test(digits) ? Number(digits) : null;
   if (serialNumber !== null) {
-    const isoText = new Date(SPREADSHEET_EPOCH_MS + serialNumber * DAY_MS).toISOString();
+    const isoText = new Date(SPREADSHEET_EPOCH_MS + serialNumber * millisecondsInDay).toISOString();
     return getNumericFields(isoText.slice(0, 10).split('-'), 'YMD');
   }
   const match =
