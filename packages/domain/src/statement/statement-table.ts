@@ -66,7 +66,7 @@ async function listBodyRows(rows: StatementRow[], header: StatementRow): Promise
 
 /** Reads a CSV file's bytes into its header and body. Throws StatementError when the file is refused. */
 export async function readStatementTable(bytes: Uint8Array): Promise<StatementTable> {
-  const text = decodeStatementText(bytes);
+  const text = await decodeStatementText(bytes);
   await yieldToEventLoop();
   const delimiter = await detectDelimiter(text);
   const allRows = await parseCsvRows(text, delimiter);

@@ -1,9 +1,12 @@
 import { TextDecoder } from '@kayahr/text-encoding';
 import chardet from 'chardet';
 
+import { mapInSlices } from '../scheduling/map-in-slices';
 import { assertStatementSize, StatementError, type StatementErrorCode } from './statement-error';
 
 const SIGNATURE_BYTE_COUNT = 16;
+/** Without a JIT compiler, both libraries need seconds for a megabyte, so each call gets this much. */
+const CHUNK_BYTE_COUNT = 4096;
 
 const BINARY_SIGNATURES: [RegExp, StatementErrorCode][] = [
   [/^%PDF/, 'pdf'],
@@ -21,14 +24,30 @@ function assertNotBinaryFormat(bytes: Uint8Array): void {
   if (match) throw new StatementError(match[1]);
 }
 
+function splitIntoChunks(bytes: Uint8Array): Uint8Array[] {
+  return Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTE_COUNT) }, (_, index) =>
+    bytes.subarray(index * CHUNK_BYTE_COUNT, (index + 1) * CHUNK_BYTE_COUNT),
+  );
+}
+
+/** Returns the bytes around the first one that is not ASCII, since ASCII fits every encoding. */
+function getEncodingSample(bytes: Uint8Array): Uint8Array {
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - CHUNK_BYTE_COUNT / 2);
+  return bytes.subarray(start, start + CHUNK_BYTE_COUNT);
+}
+
 /** Decodes a picked file to text with "\n" line endings. Throws StatementError when it is not CSV text. */
-export function decodeStatementText(bytes: Uint8Array): string {
+export async function decodeStatementText(bytes: Uint8Array): Promise<string> {
   assertStatementSize(bytes.length);
   assertNotBinaryFormat(bytes);
 
-  const encoding = chardet.detect(bytes);
+  const encoding = chardet.detect(getEncodingSample(bytes));
   if (encoding === null || UNSUPPORTED_ENCODING.test(encoding)) throw new StatementError('notText');
-  const text = new TextDecoder(encoding).decode(bytes).replace(/\r{1,2}\n|\r/g, '\n');
+  const decoder = new TextDecoder(encoding);
+  const parts = await mapInSlices(splitIntoChunks(bytes), (chunk) =>
+    decoder.decode(chunk, { stream: true }),
+  );
+  const text = parts.join('').replace(/\r{1,2}\n|\r/g, '\n');
 
   if (!/[^\s,;"]/.test(text)) throw new StatementError('empty');
   if (text.slice(0, SIGNATURE_BYTE_COUNT).includes('\0')) throw new StatementError('notText');
