@@ -93,10 +93,19 @@ export function seedDocuments({ uid }: SeededUser, documents: SeedDocuments): Pr
   });
 }
 
-/** Removes the user's documents. The emulator's queries slow down with every row that it holds. */
-export function deleteSeededDocuments({ uid }: SeededUser): Promise<void> {
+/**
+ * Removes the user's documents, since the emulator's queries slow down with every row that it
+ * holds. It uses one batch: `recursiveDelete` commits each row separately, which stalls the emulator.
+ */
+export async function deleteSeededDocuments({ uid }: SeededUser): Promise<void> {
   const firestore = getFirestore(getEmulatorAdminApp());
-  return firestore.recursiveDelete(getProfileReference(firestore, uid));
+  const profileReference = getProfileReference(firestore, uid);
+  const batch = firestore.batch().delete(profileReference);
+  for (const collection of await profileReference.listCollections()) {
+    const { docs } = await collection.select().get();
+    for (const { ref } of docs) batch.delete(ref);
+  }
+  await batch.commit();
 }
 
 /** Validates the documents of `seed`, so that a malformed one fails here and not in the app. */
