@@ -10,6 +10,8 @@ import { createLoop } from './pet-animations';
 
 const RAY_ANGLES = Array.from({ length: 15 }, (_, index) => index * 24);
 const CENTER_HEIGHT_RATIO = 0.38;
+/** Android backs an Svg with a bitmap of its size, so it is drawn smaller and scaled up. */
+const DRAWING_SCALE = 3;
 const ROTATION = {
   ...createLoop({ to: { transform: [{ rotate: '360deg' }] } }, 90_000),
   animationTimingFunction: 'linear',
@@ -21,30 +23,33 @@ export function RevealBackdrop(): ReactElement {
   const isAnimationEnabled = useIsAnimationEnabled();
   const centerY = height * CENTER_HEIGHT_RATIO;
   const radius = Math.hypot(width / 2, height - centerY);
-  const frame = { left: width / 2 - radius, top: centerY - radius };
+  const size = (radius * 2) / DRAWING_SCALE;
+  const frame = { left: (width - size) / 2, top: centerY - size / 2 };
 
   return (
     <View aria-hidden style={styles.backdrop}>
-      <Animated.View style={[styles.rays, frame, isAnimationEnabled && ROTATION]}>
-        <Svg width={radius * 2} height={radius * 2} viewBox="-100 -100 200 200">
-          <Defs>
-            <RadialGradient id="glow" cx={0} cy={0} r={85} gradientUnits="userSpaceOnUse">
-              <Stop offset={0} stopColor={REVEAL_COLORS.center} />
-              <Stop offset={1} stopColor={REVEAL_COLORS.edge} />
-            </RadialGradient>
-          </Defs>
-          <Circle r={100} fill="url(#glow)" />
-          {RAY_ANGLES.map((angle) => (
-            <Path
-              key={angle}
-              d="M0 0L-10-100H10Z"
-              transform={`rotate(${angle})`}
-              fill={REVEAL_COLORS.text}
-              opacity={0.06}
-            />
-          ))}
-        </Svg>
-      </Animated.View>
+      <View style={[styles.rays, frame]}>
+        <Animated.View style={isAnimationEnabled && ROTATION}>
+          <Svg width={size} height={size} viewBox="-100 -100 200 200">
+            <Defs>
+              <RadialGradient id="glow" cx={0} cy={0} r={85} gradientUnits="userSpaceOnUse">
+                <Stop offset={0} stopColor={REVEAL_COLORS.center} />
+                <Stop offset={1} stopColor={REVEAL_COLORS.edge} />
+              </RadialGradient>
+            </Defs>
+            <Circle r={100} fill="url(#glow)" />
+            {RAY_ANGLES.map((angle) => (
+              <Path
+                key={angle}
+                d="M0 0L-10-100H10Z"
+                transform={`rotate(${angle})`}
+                fill={REVEAL_COLORS.text}
+                opacity={0.06}
+              />
+            ))}
+          </Svg>
+        </Animated.View>
+      </View>
     </View>
   );
 }
@@ -56,5 +61,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: REVEAL_COLORS.edge,
   },
-  rays: { position: 'absolute' },
+  rays: { position: 'absolute', transform: [{ scale: DRAWING_SCALE }] },
 });

@@ -38,7 +38,7 @@ describe('ChatPanel', () => {
     const { session } = await renderChat();
     await sendMessage('taxi 18 and lunch 12');
     await press('Undo Taxi');
-    await screen.findByText('Removed: Taxi');
+    await screen.findByText('Deleted: Taxi');
     expect(await session.loadEntries()).toMatchObject([{ note: 'Lunch' }]);
   });
 

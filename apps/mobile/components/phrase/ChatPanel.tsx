@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -24,13 +24,18 @@ function Message({ message }: { message: ChatMessage }): ReactElement {
   );
 }
 
+interface ChatPanelProps {
+  onUnsavedInputChange?: (hasUnsavedInput: boolean) => void;
+}
+
 /** The Chat mode of the Log screen. */
-export function ChatPanel(): ReactElement {
+export function ChatPanel({ onUnsavedInputChange }: ChatPanelProps): ReactElement {
   const { t } = useTranslation('phrase');
   const viewModel = useChatViewModel();
-  const { messages, pendingText, question, problem } = viewModel;
+  const { messages, pendingText, question, problem, hasUnsavedInput } = viewModel;
   const scrollView = useRef<ScrollView>(null);
-  useDiscardGuard(viewModel.hasUnsavedInput);
+  useDiscardGuard(hasUnsavedInput);
+  useEffect(() => onUnsavedInputChange?.(hasUnsavedInput), [onUnsavedInputChange, hasUnsavedInput]);
 
   function scrollToLatest(): void {
     scrollView.current?.scrollToEnd();

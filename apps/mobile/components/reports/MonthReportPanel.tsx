@@ -62,5 +62,5 @@ export function MonthReportPanel({ scope, selection }: MonthReportPanelProps): R
 }
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'center', gap: spacing.md },
+  chart: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
 });

@@ -47,7 +47,7 @@ describe('the currency control', () => {
   it('saves a rate typed in the other direction', async () => {
     const { session } = await openLogScreen('Simple', YEN_USER);
     await selectCurrency('JPY');
-    await press('Enter the rate the other way round');
+    await press('Enter the rate the other way around');
     await fill('Rate in JPY for 1 USD', '160');
     await press('Done');
     await pressKeys('1500');

@@ -27,7 +27,7 @@ describe('the Saved view', () => {
     await pressKeys('5');
     await saveInCategory('Groceries');
     await press('Undo');
-    await screen.findByText('Entry removed');
+    await screen.findByText('Entry deleted');
 
     expect(await session.loadEntries()).toEqual([]);
   });

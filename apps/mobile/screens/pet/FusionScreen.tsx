@@ -45,23 +45,30 @@ export function FusionScreen(): ReactElement {
     return (
       <Screen
         titleBar={titleBar}
-        footer={<NewPetFooter label={t('fusion.preview')} {...viewModel.lookup} />}
+        footer={
+          <>
+            <ListSection>
+              <TextField
+                label={t('fusion.codeLabel')}
+                placeholder={t('fusion.codePlaceholder')}
+                value={viewModel.codeText}
+                onChangeText={viewModel.changeCode}
+                onSubmitEditing={viewModel.lookup.onPress}
+                error={viewModel.codeError}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                autoComplete="off"
+                returnKeyType="go"
+              />
+            </ListSection>
+            <NewPetFooter label={t('fusion.preview')} {...viewModel.lookup} />
+          </>
+        }
       >
         <FusionParents pet={pet} partner={undefined} />
-        <ListSection footer={t('fusion.intro')}>
-          <TextField
-            label={t('fusion.codeLabel')}
-            placeholder={t('fusion.codePlaceholder')}
-            value={viewModel.codeText}
-            onChangeText={viewModel.changeCode}
-            onSubmitEditing={viewModel.lookup.onPress}
-            error={viewModel.codeError}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            autoComplete="off"
-            returnKeyType="go"
-          />
-        </ListSection>
+        <AppText color="secondaryText" align="center" style={styles.intro}>
+          {t('fusion.intro')}
+        </AppText>
       </Screen>
     );
   }
@@ -88,5 +95,6 @@ export function FusionScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  intro: { paddingHorizontal: spacing.lg },
   result: { padding: spacing.md, paddingTop: 0, borderRadius: radii.scene },
 });

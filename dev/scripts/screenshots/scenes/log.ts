@@ -110,7 +110,7 @@ export const scenes: Scene[] = [
     prepare: async (app) => {
       await saveEntry(app, '12.5', 'Groceries');
       await app.press('Undo');
-      await app.waitForText('Entry removed');
+      await app.waitForText('Entry deleted');
     },
   },
   {
@@ -161,6 +161,7 @@ export const scenes: Scene[] = [
       await app.press('Category Choose');
     },
   },
+  { name: 'saved-reply', isWriting: true, prepare: (app) => saveOffline(app, '12.5', 'Groceries') },
   {
     name: 'saved-waiting',
     isWriting: true,
