@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { shiftDate, type IsoDate } from '../calendar/dates';
 import type { Stage } from './forms';
 
@@ -20,7 +22,10 @@ export function getStreakDays(loggedDays: readonly IsoDate[], today: IsoDate): n
   const lastDay = loggedDays.at(-1);
   if (lastDay === undefined || lastDay < shiftDate(today, -1)) return 0;
 
+  // `Date.parse` reads a date as UTC, in which every day has the same length.
+  const getDaysBeforeLast = (day = ''): number =>
+    (Date.parse(lastDay) - Date.parse(day)) / millisecondsInDay;
   let streakDays = 1;
-  while (loggedDays.at(-1 - streakDays) === shiftDate(lastDay, -streakDays)) streakDays += 1;
+  while (getDaysBeforeLast(loggedDays.at(-1 - streakDays)) === streakDays) streakDays += 1;
   return streakDays;
 }
