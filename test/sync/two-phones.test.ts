@@ -1,6 +1,10 @@
 import { saveBudget } from '@/stores/budget-actions';
 import { deleteEntry, saveReply, updateEntry } from '@/stores/entry-actions';
-import { deleteRecurringRule, expandRecurringRules } from '@/stores/recurring-actions';
+import {
+  deleteRecurringRule,
+  expandRecurringRules,
+  updateRecurringRule,
+} from '@/stores/recurring-actions';
 import { feedPet } from '@/stores/reward-actions';
 
 import { buildBudget, buildEntry, buildRecurringRule } from '../support/build-documents';
@@ -55,6 +59,27 @@ describe('a stale edit', () => {
     await updateEntry(second.session, entry, { amountMinor: entry.amountMinor, note: 'stale' });
     await syncInOrder(first, second);
     expect(await second.listEntries()).toMatchObject([{ amountMinor: 777, note: 'stale' }]);
+  });
+
+  it('never pairs its amount with a currency from another phone', async () => {
+    const { first, second, entry } = await openPhonesWithEntry();
+    await updateEntry(first.session, entry, { currency: 'JPY', rateToDefault: '0.0067' });
+    await updateEntry(second.session, entry, { amountMinor: 1500 });
+    await syncInOrder(first, second);
+    expect(await second.listEntries()).toMatchObject([
+      { amountMinor: 1500, currency: 'USD', rateToDefault: '1' },
+    ]);
+  });
+
+  it('never pairs its end month with a later start month from another phone', async () => {
+    const { first, second, rule } = await openPhonesWithRule();
+    await updateRecurringRule(first.session, rule, { ...rule, startMonth: '2026-03' });
+    await updateRecurringRule(second.session, rule, { ...rule, endMonth: '2026-02' });
+    await syncInOrder(first, second);
+    expect(second.state).toMatchObject({
+      recurringRules: [{ startMonth: '2026-01', endMonth: '2026-02' }],
+      outbox: [],
+    });
   });
 
   it('keeps a change to another limit', async () => {

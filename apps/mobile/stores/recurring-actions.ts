@@ -1,8 +1,9 @@
 import { getMonthOf } from '@tallypaw/domain/calendar/dates';
 import { selectCategoryLabels } from '@tallypaw/domain/documents/category';
-import { getChangedFields } from '@tallypaw/domain/documents/changes';
+import { getGroupedChanges } from '@tallypaw/domain/documents/changes';
 import type { RecurringRule } from '@tallypaw/domain/documents/recurring-rule';
 import { getSharing, getSharingChanges } from '@tallypaw/domain/household/sharing';
+import { RATED_AMOUNT_FIELDS } from '@tallypaw/domain/money/conversion';
 import { splitIntoBatches } from '@tallypaw/domain/mutations/handler';
 import type { Mutation } from '@tallypaw/domain/mutations/mutation';
 import { listUngeneratedDates } from '@tallypaw/domain/recurring/schedule';
@@ -54,7 +55,7 @@ export async function updateRecurringRule(
   { isPrivate, ...edits }: RecurringRuleFields,
 ): Promise<void> {
   const changes = {
-    ...getChangedFields(rule, edits),
+    ...getGroupedChanges(rule, edits, [RATED_AMOUNT_FIELDS, ['startMonth', 'endMonth']]),
     ...getSharingChanges(rule, isPrivate, session.getState().profile),
   };
   await session.dispatch({ type: 'updateRecurringRule', ruleId: rule.id, changes });

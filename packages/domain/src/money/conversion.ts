@@ -28,6 +28,13 @@ export interface RatedAmount {
   rateCurrency: CurrencyCode;
 }
 
+export const RATED_AMOUNT_FIELDS: readonly (keyof RatedAmount)[] = [
+  'amountMinor',
+  'currency',
+  'rateToDefault',
+  'rateCurrency',
+];
+
 export function getRateKey(sourceCurrency: CurrencyCode, targetCurrency: CurrencyCode): string {
   return `${sourceCurrency}_${targetCurrency}`;
 }

@@ -89,10 +89,11 @@ export const updateEntry = defineMutation({
       categoryLabels: selectCategoryLabels(labels, listEntryCategoryIds(entry)),
       months: appendMonth(storedEntry.months, entry),
     };
+    const isRateChanged = entry.rateToDefault !== storedEntry.rateToDefault;
     return {
       profileChanges: {
         ...getLatestReplyChanges([entryId], profile),
-        ...getLastUsedRateChanges(changes.rateToDefault === undefined ? [] : [document], profile),
+        ...getLastUsedRateChanges(isRateChanged ? [document] : [], profile),
       },
       writes: [{ collection: 'entries', document }],
     };
