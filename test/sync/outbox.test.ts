@@ -78,6 +78,14 @@ describe('a queued entry', () => {
   });
 });
 
+it('keeps the last-used rate when only the amount of an older entry is edited', async () => {
+  const phone = await openOfflinePhone();
+  const olderEntry = await phone.log({ currency: 'EUR', rateToDefault: '1.1' });
+  await phone.log({ currency: 'EUR', rateToDefault: '1.2' });
+  await updateEntry(phone.session, olderEntry, { amountMinor: 900 });
+  expect(phone.state.profile.lastUsedRates).toEqual({ EUR_USD: '1.2' });
+});
+
 describe('a save that cannot be stored', () => {
   it('rejects and changes nothing', async () => {
     const phone = await openOfflinePhone();
@@ -146,6 +154,15 @@ describe('an import', () => {
   it('earns the XP of one entry', async () => {
     const { phone } = await importOffline();
     expect(phone.state.activePet.xp).toBe(30);
+  });
+
+  it.each([0, 2, 4])('counts only the saved rows after a failure at write %i', async (index) => {
+    const phone = await openOfflinePhone();
+    phone.storage.remainingWriteCount = index;
+    const importing = importEntries(phone.session, { source: 'csv', fileName: '' }, drafts);
+    await expect(importing).rejects.toThrow('failed on request');
+    const [batch] = phone.state.importBatches;
+    expect(await phone.listEntries()).toHaveLength(batch?.rowCount ?? 0);
   });
 
   it('is removed whole by Undo', async () => {

@@ -1,5 +1,5 @@
 import type { EntryDraft } from '@tallypaw/domain/documents/entry';
-import type { ImportBatch } from '@tallypaw/domain/documents/import-batch';
+import { importBatchSchema, type ImportBatch } from '@tallypaw/domain/documents/import-batch';
 import { splitIntoBatches } from '@tallypaw/domain/mutations/handler';
 import type { Mutation } from '@tallypaw/domain/mutations/mutation';
 import { mapInSlices } from '@tallypaw/domain/scheduling/map-in-slices';
@@ -14,7 +14,7 @@ export interface ImportResult extends LogResult {
 
 /**
  * Saves `drafts` as one batch, which earns the rewards of a single entry. When storage fails midway,
- * the saved rows remain and can be undone with the batch.
+ * the saved rows remain, and the batch counts and undoes exactly those.
  */
 export async function importEntries(
   session: AccountSession,
@@ -35,27 +35,35 @@ export async function importEntries(
   if (firstEntry === undefined || lastEntry === undefined) {
     throw new RangeError('drafts must hold at least 1 row, received 0');
   }
-  const batch: ImportBatch = {
+  const buildBatch = (rowCount: number): ImportBatch => ({
     ...origin,
     id: batchId,
-    rowCount: entries.length,
+    rowCount,
     firstDate: firstEntry.date,
-    lastDate: lastEntry.date,
+    lastDate: entries[rowCount - 1]!.date,
     createdAt: firstEntry.createdAt,
-  };
+  });
+  const batch = buildBatch(entries.length);
+  // Validated before the first part, so that too many rows save nothing.
+  importBatchSchema.parse(batch);
   const reward = await getRewardContext(session, entries);
-  await session.dispatch({ type: 'createImportBatch', batch });
 
   const parts = splitIntoBatches(entries);
   const lastPart = parts.pop() ?? [];
   let savedCount = 0;
   for (const part of parts) {
-    await session.dispatch({ type: 'addEntries', entries: part, reward: null });
     savedCount += part.length;
+    await session.dispatch(
+      { type: 'createImportBatch', batch: buildBatch(savedCount) },
+      { type: 'addEntries', entries: part, reward: null },
+    );
     onProgress?.(savedCount);
   }
-  const lastMutation: Mutation = { type: 'addEntries', entries: lastPart, reward };
-  const [result] = await dispatchLog(session, [lastEntry], [lastMutation]);
+  const lastMutations: Mutation[] = [
+    { type: 'createImportBatch', batch },
+    { type: 'addEntries', entries: lastPart, reward },
+  ];
+  const [result] = await dispatchLog(session, [lastEntry], lastMutations);
   return { ...result!, batch };
 }
 

@@ -5,6 +5,7 @@ import { importBatchSchema } from '../documents/import-batch';
 import { createTombstone } from '../documents/tombstone';
 import { defineMutation } from './handler';
 
+/** An import repeats this with each part, and the later batch replaces the earlier one. */
 export const createImportBatch = defineMutation({
   schema: z.object({ batch: importBatchSchema }),
   getReadKeys: () => [],
