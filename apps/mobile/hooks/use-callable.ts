@@ -8,17 +8,26 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useServices } from '@/hooks/use-services';
 import type { CallableError } from '@/lib/services/functions';
 
-/** Returns a mutation that calls the function of `contract`. `error.reason` says why it failed. */
-export function useCallable<Contract extends CallableContract>(
-  contract: Contract,
-): UseMutationResult<
+export type CallableMutation<Contract extends CallableContract> = UseMutationResult<
   ContractResponse<Contract>,
   CallableError<Contract>,
   ContractRequest<Contract>
-> {
+>;
+
+/**
+ * Returns a mutation that calls the function of `contract`. `error.reason` says why it failed.
+ * `prepareCall` runs before each call, and cancels it by rejecting with a `CallableError`.
+ */
+export function useCallable<Contract extends CallableContract>(
+  contract: Contract,
+  prepareCall?: () => Promise<void>,
+): CallableMutation<Contract> {
   const { functions } = useServices();
   return useMutation({
     mutationKey: [contract.name],
-    mutationFn: (request: ContractRequest<Contract>) => functions.call(contract, request),
+    mutationFn: async (request: ContractRequest<Contract>) => {
+      await prepareCall?.();
+      return functions.call(contract, request);
+    },
   });
 }

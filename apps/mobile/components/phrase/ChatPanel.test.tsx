@@ -21,7 +21,7 @@ async function loadEntriesAfterCard(session, title) {
 }
 
 describe('ChatPanel', () => {
-  it('saves each purchase of a message (field case 20)', async () => {
+  it('saves each purchase of a message', async () => {
     const { session } = await renderChat();
     await sendMessage('metro 5, lunch 40, fruit 35');
     const entries = await loadEntriesAfterCard(session, 'Fruit');

@@ -12,11 +12,11 @@ import type { CurrencyCode } from '@tallypaw/domain/money/currency';
 import { useFieldArray, useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useAccount, useProfile, useToday } from '@/hooks/account/use-account';
+import { useSyncedCallable } from '@/hooks/account/use-synced-callable';
 import { useMoneyFormat } from '@/hooks/ui/use-money-format';
 
 import { useBudgetFormOptions } from './use-budget-form-options';
 import { useSpendingHistory } from './use-spending-history';
-import { useSyncedCallable } from './use-synced-callable';
 
 /** Offered even without a recurring rule, because nearly everyone has them. */
 const COMMON_FIXED_CATEGORY_IDS = ['housing', 'utilities'];

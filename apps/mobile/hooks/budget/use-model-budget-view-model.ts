@@ -14,11 +14,11 @@ import { listLoggedPeriods } from '@tallypaw/domain/spending/spending-history';
 import { useForm, type Control } from 'react-hook-form';
 
 import { useAccountSession, useProfile, useToday } from '@/hooks/account/use-account';
+import { useSyncedCallable } from '@/hooks/account/use-synced-callable';
 import { useMoneyFormat } from '@/hooks/ui/use-money-format';
 
 import { useBudgetFormOptions } from './use-budget-form-options';
 import { useSpendingHistory, type SpendingHistory } from './use-spending-history';
-import { useSyncedCallable } from './use-synced-callable';
 
 export interface ModelResult extends ModelBudget, ModelFormFields {}
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountSession } from '@/hooks/account/use-account';
 import { useServices } from '@/hooks/use-services';
-import { CallableError } from '@/lib/services/functions';
+import { CallableError, findFailureReason } from '@/lib/services/functions';
 
 const EXPLAINED_REASONS = [
   'offline',
@@ -41,9 +41,7 @@ export function useHouseholdCall(): HouseholdCall {
     onSettled: () => session.sync(),
   });
 
-  const reason = EXPLAINED_REASONS.find(
-    (candidate) => error instanceof CallableError && error.reason === candidate,
-  );
+  const reason = findFailureReason(error, EXPLAINED_REASONS);
   return {
     call: (contract, request) =>
       mutateAsync({ contract, request }).then(

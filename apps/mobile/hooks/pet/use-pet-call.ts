@@ -8,7 +8,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountSession } from '@/hooks/account/use-account';
-import { CallableError } from '@/lib/services/functions';
+import { findFailureReason } from '@/lib/services/functions';
 
 const EXPLAINED_REASONS = [
   ...createStandardPetContract.reasons,
@@ -45,9 +45,7 @@ export function usePetCall<Input, Result>(
       return callFunction(input);
     },
   });
-  const reason = EXPLAINED_REASONS.find(
-    (candidate) => error instanceof CallableError && error.reason === candidate,
-  );
+  const reason = findFailureReason(error, EXPLAINED_REASONS);
 
   return {
     result: data,

@@ -51,17 +51,18 @@ export function usePhotoReading<Result extends { status: 'read' }>({
       readPhoto({ imageBase64: photo.base64, dateOrder: getLocaleDateOrder(locale.languageTag) }),
   });
 
-  function failWith(reason: PhotoFailureReason | null): void {
+  function showFailure(reason: PhotoFailureReason | null): void {
     reading.reset();
     setFailure(reason);
   }
 
   function submitPhoto(photo: Photo): void {
-    if (photo.base64.length > MAX_PHOTO_BASE64_LENGTH) return failWith('tooLarge');
+    if (photo.base64.length > MAX_PHOTO_BASE64_LENGTH) return showFailure('tooLarge');
     setFailure(null);
     // Query drops the callbacks given to mutate() on reset and on unmount.
     reading.mutate(photo, {
-      onSuccess: (result) => (result.status === 'read' ? onRead(result) : failWith(result.status)),
+      onSuccess: (result) =>
+        result.status === 'read' ? onRead(result) : showFailure(result.status),
       onError: (error) => setFailure(getFailureReason(error)),
     });
   }
@@ -69,7 +70,7 @@ export function usePhotoReading<Result extends { status: 'read' }>({
   function pickPhoto(): void {
     camera.pickPhoto().then(
       (photo) => photo && submitPhoto(photo),
-      () => failWith('corrupt'),
+      () => showFailure('corrupt'),
     );
   }
 
@@ -79,7 +80,7 @@ export function usePhotoReading<Result extends { status: 'read' }>({
     resendPhoto: reading.isError ? () => submitPhoto(reading.variables) : null,
     submitPhoto,
     pickPhoto,
-    reportCameraError: () => failWith('cameraError'),
-    resetReading: () => failWith(null),
+    reportCameraError: () => showFailure('cameraError'),
+    resetReading: () => showFailure(null),
   };
 }

@@ -59,7 +59,7 @@ export function useChatViewModel(): ChatViewModel {
   const [text, setText] = useState('');
   const [rate, setRate] = useState(createRateInput(profile.defaultCurrency, profile, decimalMark));
   const [isPrivate, setIsPrivate] = useState(isPrivateByDefault(profile));
-  const { messages, drafts, saveStatus, advance } = useConversation(isPrivate);
+  const { messages, drafts, saveStatus, advanceConversation } = useConversation(isPrivate);
   const context = usePhraseContext(rate.currency);
 
   const [askedDraft, ...waitingDrafts] = drafts;
@@ -84,7 +84,7 @@ export function useChatViewModel(): ChatViewModel {
     const newMessages: ChatMessage[] = [{ kind: 'user', text: sentText }];
     if (!nextDrafts && !askedDraft)
       newMessages.push({ kind: 'pet', text: t('chat.notUnderstood') });
-    void advance(nextDrafts ?? drafts, newMessages);
+    void advanceConversation(nextDrafts ?? drafts, newMessages);
   }
 
   function sendMessage(): void {
@@ -103,7 +103,7 @@ export function useChatViewModel(): ChatViewModel {
   function answerCategory({ id, name }: Category): void {
     if (!askedDraft) return;
     const answeredDraft = { ...askedDraft, categoryId: id };
-    void advance([answeredDraft, ...waitingDrafts], [{ kind: 'user', text: name }]);
+    void advanceConversation([answeredDraft, ...waitingDrafts], [{ kind: 'user', text: name }]);
   }
 
   function getProblem(): ChatProblem | null {
@@ -128,8 +128,9 @@ export function useChatViewModel(): ChatViewModel {
     setIsPrivate,
     sendMessage,
     answerCategory,
-    answerRate: (typedRate) => void advance(applyRate(drafts, typedRate), []),
-    skipQuestion: () => void advance(waitingDrafts, [{ kind: 'pet', text: t('chat.skipped') }]),
-    retrySave: () => void advance(drafts, []),
+    answerRate: (typedRate) => void advanceConversation(applyRate(drafts, typedRate), []),
+    skipQuestion: () =>
+      void advanceConversation(waitingDrafts, [{ kind: 'pet', text: t('chat.skipped') }]),
+    retrySave: () => void advanceConversation(drafts, []),
   };
 }

@@ -20,7 +20,10 @@ interface Conversation {
   drafts: readonly ChatDraft[];
   saveStatus: 'idle' | 'saving' | 'failed';
   /** Appends `newMessages`, saves each of `nextDrafts` that is complete, and asks about the rest. */
-  advance: (nextDrafts: readonly ChatDraft[], newMessages: ChatMessage[]) => Promise<void>;
+  advanceConversation: (
+    nextDrafts: readonly ChatDraft[],
+    newMessages: ChatMessage[],
+  ) => Promise<void>;
 }
 
 export function useConversation(isPrivate: boolean): Conversation {
@@ -46,7 +49,7 @@ export function useConversation(isPrivate: boolean): Conversation {
   }
 
   /** Resolves to whether the complete ones of `nextDrafts` are stored. */
-  async function saveComplete(nextDrafts: readonly ChatDraft[]): Promise<boolean> {
+  async function saveCompleteDrafts(nextDrafts: readonly ChatDraft[]): Promise<boolean> {
     const entryDrafts = toEntryDrafts(nextDrafts, isPrivate);
     if (entryDrafts.length === 0) return true;
     const results = await logEntries(entryDrafts).catch(() => null);
@@ -55,14 +58,14 @@ export function useConversation(isPrivate: boolean): Conversation {
     return results !== null;
   }
 
-  async function advance(
+  async function advanceConversation(
     nextDrafts: readonly ChatDraft[],
     newMessages: ChatMessage[],
   ): Promise<void> {
     appendMessages(...newMessages);
     setDrafts(nextDrafts);
     setSaveStatus('saving');
-    const isSaved = await saveComplete(nextDrafts);
+    const isSaved = await saveCompleteDrafts(nextDrafts);
     setSaveStatus(isSaved ? 'idle' : 'failed');
     if (!isSaved) return;
 
@@ -71,5 +74,5 @@ export function useConversation(isPrivate: boolean): Conversation {
     if (incomplete[0]) appendMessages({ kind: 'pet', text: formatQuestion(incomplete[0]) });
   }
 
-  return { messages, drafts, saveStatus, advance };
+  return { messages, drafts, saveStatus, advanceConversation };
 }

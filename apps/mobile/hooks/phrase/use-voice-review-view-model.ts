@@ -27,7 +27,7 @@ export function useVoiceReviewViewModel(purchaseCount: number): VoiceReviewViewM
   const [savedEntryId, setSavedEntryId] = useState<string>();
   const isLast = index === purchaseCount - 1;
 
-  function showNext(entryId: string | undefined): void {
+  function showNextPurchase(entryId: string | undefined): void {
     if (isLast) {
       allowLeave();
       navigation.dispatch(
@@ -41,7 +41,7 @@ export function useVoiceReviewViewModel(purchaseCount: number): VoiceReviewViewM
 
   const saving = useMutation({
     mutationFn: (fields: EntryFormFields) => logEntries([{ ...fields, mode: 'voice' }]),
-    onSuccess: ([result]) => showNext(result?.entry.id),
+    onSuccess: ([result]) => showNextPurchase(result?.entry.id),
     onError: () => haptics.play('error'),
   });
 
@@ -53,7 +53,7 @@ export function useVoiceReviewViewModel(purchaseCount: number): VoiceReviewViewM
     savePurchase: saving.mutate,
     skipPurchase: () => {
       saving.reset();
-      showNext(savedEntryId);
+      showNextPurchase(savedEntryId);
     },
   };
 }

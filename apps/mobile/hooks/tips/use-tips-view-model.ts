@@ -9,9 +9,9 @@ import {
 import { useState } from 'react';
 
 import { useIsPremium, useToday } from '@/hooks/account/use-account';
+import { useSyncedCallable } from '@/hooks/account/use-synced-callable';
 import { useDeviceValue } from '@/hooks/account/use-device-value';
 import { useSpendingHistory, type SpendingHistory } from '@/hooks/budget/use-spending-history';
-import { useSyncedCallable } from '@/hooks/budget/use-synced-callable';
 import { useServices } from '@/hooks/use-services';
 
 interface TipsViewModel {

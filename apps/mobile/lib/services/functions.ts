@@ -26,6 +26,14 @@ export class CallableError<Contract extends CallableContract = CallableContract>
   }
 }
 
+/** Returns the reason of `error` when it is a `CallableError` with one of `reasons`. */
+export function findFailureReason<Reason extends string>(
+  error: unknown,
+  reasons: readonly Reason[],
+): Reason | undefined {
+  return reasons.find((reason) => error instanceof CallableError && error.reason === reason);
+}
+
 export interface FunctionClient {
   /** Calls the Cloud Function that `contract` describes. Rejects only with a `CallableError`. */
   call<Contract extends CallableContract>(

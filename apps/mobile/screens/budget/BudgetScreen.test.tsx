@@ -69,7 +69,7 @@ describe('BudgetScreen', () => {
 });
 
 describe('the limits editor', () => {
-  it('saves this month and leaves the earlier one alone', async () => {
+  it('saves this month and leaves the earlier one unchanged', async () => {
     const { session } = await renderBudget({ budgets: [JANUARY_BUDGET] });
 
     await press('Edit limits');

@@ -50,7 +50,7 @@ describe('ExportScreen', () => {
     await waitFor(() => expect(sharedFiles[0].content).toContain('March 1, 2026 – March 31, 2026'));
   });
 
-  it('holds back a PDF while its total would leave out a currency', async () => {
+  it('refuses a PDF while its total would omit a currency', async () => {
     await renderExport([{}, { currency: 'INR' }]);
 
     await press(/^PDF/);

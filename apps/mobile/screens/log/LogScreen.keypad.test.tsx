@@ -22,7 +22,7 @@ describe('Simple mode', () => {
     ]);
   });
 
-  it('saves 14,99 as 1499 in a decimal-comma locale (field case 1)', async () => {
+  it('saves 14,99 as 1499 in a decimal-comma locale', async () => {
     const services = createTestServices();
     services.locale = { ...services.locale, languageTag: 'de-DE', decimalMark: ',' };
     const seed = { profile: { defaultCurrency: 'EUR' } };
@@ -132,7 +132,7 @@ describe('Calculator mode', () => {
     expect(await session.loadEntries()).toMatchObject([{ amountMinor: 333, mode: 'calculator' }]);
   });
 
-  it('refuses a division by zero with no entry and no XP (field case 5)', async () => {
+  it('refuses a division by zero with no entry and no XP', async () => {
     const { session } = await openLogScreen('Calculator');
     await pressKeys('1÷0');
     await press('Groceries');

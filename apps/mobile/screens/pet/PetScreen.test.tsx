@@ -69,13 +69,13 @@ describe('evolution', () => {
 });
 
 describe('the next form', () => {
-  it('leans toward the rabbit when most spending is essential', async () => {
+  it('predicts the rabbit when most spending is essential', async () => {
     await renderPetTab({ entries: [buildEntry({ categoryId: 'groceries' })] });
     expect(await screen.findByText('Leaning toward the rabbit')).toBeOnTheScreen();
     expect(screen.getByText(/Essentials were 100%/)).toBeOnTheScreen();
   });
 
-  it('leans toward the owl once the personality is Logical', async () => {
+  it('predicts the owl once the personality is Logical', async () => {
     await renderPetTab();
     await press('Personality');
     await press('Logical');

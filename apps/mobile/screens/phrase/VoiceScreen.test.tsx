@@ -11,7 +11,7 @@ import { VoiceScreen } from './VoiceScreen';
 const renderVoice = (services, seed = {}) =>
   renderScreen(<VoiceScreen />, { services, seed, routes: { Saved: SavedScreen } });
 
-async function speak(transcript) {
+async function recordPhrase(transcript) {
   const rendered = await renderVoice(createPhraseServices(transcript));
   await press('Stop recording');
   return rendered;
@@ -19,13 +19,13 @@ async function speak(transcript) {
 
 describe('VoiceScreen', () => {
   it('saves nothing before the user confirms', async () => {
-    const { session } = await speak('twelve fifty for lunch');
+    const { session } = await recordPhrase('twelve fifty for lunch');
     await screen.findByDisplayValue('12.50');
     expect(await session.loadEntries()).toEqual([]);
   });
 
   it('saves a corrected amount', async () => {
-    const { session } = await speak('fifty dollars for lunch');
+    const { session } = await recordPhrase('fifty dollars for lunch');
     await fill('Amount', '15');
     await press('Save');
     await screen.findByText('Log another');
@@ -33,12 +33,12 @@ describe('VoiceScreen', () => {
   });
 
   it('asks for an amount that was not said', async () => {
-    await speak('I bought groceries');
+    await recordPhrase('I bought groceries');
     expect(await screen.findByText(/didn’t catch the amount/)).toBeOnTheScreen();
   });
 
   it('steps through several purchases, of which one can be skipped', async () => {
-    const { session } = await speak('taxi 18 and lunch 12');
+    const { session } = await recordPhrase('taxi 18 and lunch 12');
     await press('Save and go to next');
     await screen.findByDisplayValue('Lunch');
     await press('Skip this one');
@@ -47,7 +47,7 @@ describe('VoiceScreen', () => {
   });
 
   it('repeats a transcript that holds no purchase', async () => {
-    await speak('good morning');
+    await recordPhrase('good morning');
     expect(await screen.findByText(/I heard “good morning”/)).toBeOnTheScreen();
   });
 

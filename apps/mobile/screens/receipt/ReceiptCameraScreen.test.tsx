@@ -76,7 +76,7 @@ async function confirmReceipt() {
   await screen.findByText('Saved');
 }
 
-function switchAwayAndBack({ appLifecycle }) {
+function backgroundAndResumeApp({ appLifecycle }) {
   act(() => appLifecycle.setState('background'));
   act(() => appLifecycle.setState('active'));
 }
@@ -108,7 +108,7 @@ describe('taking the photo', () => {
     await press('Open Settings');
 
     services.camera.isPermissionGranted = true;
-    switchAwayAndBack(services);
+    backgroundAndResumeApp(services);
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });
@@ -137,7 +137,7 @@ describe('taking the photo', () => {
 });
 
 describe('the review', () => {
-  it('warns of a cropped total instead of inventing one (field case 21)', async () => {
+  it('warns of a cropped total instead of inventing one', async () => {
     await openReview({ total: null });
     expect(screen.getByText('No total in the photo')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Confirm/ })).toBeNull();
@@ -203,7 +203,7 @@ describe('the image', () => {
 
   it('is stored on the next foreground when the media store failed', async () => {
     const { services } = await confirmWhileStoreFails();
-    switchAwayAndBack(services);
+    backgroundAndResumeApp(services);
     await expectStoredImage(services);
   });
 

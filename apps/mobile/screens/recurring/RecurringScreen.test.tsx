@@ -45,7 +45,7 @@ describe('RecurringScreen', () => {
     expect(screen.getByDisplayValue('12.99')).toBeOnTheScreen();
   });
 
-  it('leaves past entries alone when the amount changes', async () => {
+  it('leaves past entries unchanged when the amount changes', async () => {
     const { session } = await renderRecurring();
     await press('Rent');
     await fill('Amount', '60');

@@ -20,12 +20,12 @@ function listItems(lines) {
 }
 
 describe('the total', () => {
-  it('is the amount paid, not the discount (field case 21)', () => {
+  it('is the amount paid, not the discount', () => {
     const receipt = parseLines(['Pasta|8.00', 'Juice|4.00', 'Discount|-2.00', 'Total|10.00']);
     expect(receipt).toMatchObject({ total: '10.00', discount: '2.00' });
   });
 
-  it('is null when it is cropped off (field case 21)', () => {
+  it('is null when it is cropped off', () => {
     expect(parseLines(['Pasta|8.00', 'Juice|4.00', 'Discount|-2.00']).total).toBeNull();
   });
 
