@@ -31,9 +31,9 @@ async function createCategory(phone: TestPhone, id: string, name: string) {
   await phone.session.dispatch({ type: 'createCategory', category });
 }
 
-function saveDiningLimit(phone: TestPhone, limitMinor: number) {
+function saveDiningLimit(phone: TestPhone, limitMinor: number, date = phone.state.today) {
   return saveBudget(phone.session, 'household', {
-    month: getMonthOf(phone.state.today),
+    month: getMonthOf(date),
     overallLimitMinor: null,
     categoryLimits: { dining: limitMinor },
     source: 'manual',
@@ -106,6 +106,61 @@ describe('a shared entry', () => {
       tone: 'concern',
       categoryLimit: { scope: 'household', remainingMinor: -500 },
     });
+  });
+});
+
+describe('the household limit for a backdated entry', () => {
+  const draft = {
+    amountMinor: 1000,
+    categoryId: 'dining',
+    date: '2026-02-10',
+    mode: 'simple',
+  } as const;
+
+  async function openPhoneWithEarlierSpend() {
+    const { olivia, marco } = await openHouseholdPhones();
+    await saveDiningLimit(olivia, 10_000, draft.date);
+    await olivia.log({ ...draft, amountMinor: 9500 });
+    await syncInOrder(olivia, marco);
+    return marco;
+  }
+
+  it('counts the month as cached on the phone', async () => {
+    const marco = await openPhoneWithEarlierSpend();
+    await marco.session.loadHouseholdMonths(['2026-02']);
+    await marco.restart();
+    const [{ facts }] = await logEntries(marco.session, [draft]);
+    expect(facts.categoryLimit).toMatchObject({ remainingMinor: -500 });
+  });
+
+  it('is left out when the month has not been fetched', async () => {
+    const marco = await openPhoneWithEarlierSpend();
+    const [{ facts }] = await logEntries(marco.session, [draft]);
+    expect(facts.categoryLimit).toBeNull();
+  });
+});
+
+describe('a member’s sync', () => {
+  it('succeeds while a refused entry has evolved the pet', async () => {
+    const { marco } = await openHouseholdPhones();
+    await adminFirestore
+      .doc(`users/${marco.uid}/pets/${marco.state.activePet.id}`)
+      .update({ xp: 95 });
+    const phone = await TestPhone.open(marco);
+    // The rules refuse the entry, since the phone's clock is five days ahead.
+    phone.clock.advance(5 * 86_400_000);
+    await phone.log();
+    await phone.sync();
+    expect(phone.state).toMatchObject({ activePet: { stage: 1 }, outbox: [{ isRefused: true }] });
+  });
+
+  it('succeeds when another member’s stamp is not a safe integer', async () => {
+    const { olivia, marco, reference } = await openHouseholdPhones();
+    await reference
+      .collection('members')
+      .doc(olivia.uid)
+      .update({ sharedRevision: 2n ** 60n });
+    expect(await marco.session.sync()).toBe(true);
   });
 });
 

@@ -30,6 +30,12 @@ export type SessionServices = Pick<
   'storage' | 'remote' | 'clock' | 'connectivity' | 'appLifecycle' | 'createId'
 >;
 
+interface OpenOptions {
+  onDownloadProgress?: (entryCount: number) => void;
+  /** Aborting closes the account's storage, which ends a download at its next write. */
+  signal?: AbortSignal;
+}
+
 /** One signed-in account on this phone: its state, its changes and its sync. */
 export class AccountSession {
   readonly store: StoreApi<AccountState>;
@@ -59,9 +65,11 @@ export class AccountSession {
   static async open(
     services: SessionServices,
     uid: string,
-    onDownloadProgress: (entryCount: number) => void = () => {},
+    { onDownloadProgress = () => {}, signal }: OpenOptions = {},
   ): Promise<AccountSession | null> {
     const storage = await AccountStorage.open(services.storage, uid);
+    if (signal?.aborted) storage.close();
+    signal?.addEventListener('abort', () => storage.close());
     let replica = await Replica.open(storage, services.createId);
     if (replica === null) {
       await downloadAccount(services.remote.getAccount(uid), storage, onDownloadProgress);
@@ -75,7 +83,7 @@ export class AccountSession {
     ]);
     const session = new AccountSession(uid, services, deviceValues, storage, replica, isOnline);
     const months = [getMonthOf(session.getState().today)];
-    await Promise.all([session.loadMonths(months), session.householdCache.load(months)]);
+    await Promise.all([session.loadMonths(months), session.loadCachedHouseholdMonths(months)]);
     return session;
   }
 
@@ -141,11 +149,16 @@ export class AccountSession {
     return findDocument(this.replica.store.getState().view, 'replies', entry.id) ?? null;
   }
 
+  /** Adds those of the household's `months` that are on the phone to `partnerEntriesByMonth`. */
+  loadCachedHouseholdMonths(months: readonly YearMonth[]): Promise<void> {
+    return this.householdCache.load(months);
+  }
+
   /** Loads the household's `months`, from the server where it can be reached. */
   async loadHouseholdMonths(months: readonly YearMonth[]): Promise<void> {
     const stopWatching = this.householdCache.watchMonths([...months]);
     try {
-      await Promise.all([this.loadMonths(months), this.householdCache.load(months)]);
+      await Promise.all([this.loadMonths(months), this.loadCachedHouseholdMonths(months)]);
       await this.sync();
     } finally {
       stopWatching();
@@ -172,9 +185,11 @@ export class AccountSession {
 
   private async runSync(shouldPull: boolean): Promise<void> {
     await synchronize(this.replica, this.services.remote.getAccount(this.uid), shouldPull);
-    const { profile, activePet, today, household } = this.getState();
+    const { profile, activePet, today, household, outbox } = this.getState();
     // After a save, only a change of membership calls for reading the household.
     if (!shouldPull && profile.householdId === (household?.id ?? null)) return;
-    await this.householdCache.refresh(profile, memberPetSchema.parse(activePet), getMonthOf(today));
+    // An unconfirmed change can evolve the pet, and the rules deny a form that is not collected yet.
+    const ownPet = outbox.length === 0 ? memberPetSchema.parse(activePet) : null;
+    await this.householdCache.refresh(profile, ownPet, getMonthOf(today));
   }
 }

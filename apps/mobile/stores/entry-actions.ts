@@ -1,6 +1,6 @@
-import { getTrailingRange, listMonthsInRange } from '@tallypaw/domain/calendar/dates';
+import { getMonthOf, getTrailingRange, listMonthsInRange } from '@tallypaw/domain/calendar/dates';
 import { selectCategoryLabels } from '@tallypaw/domain/documents/category';
-import { getChangedFields, mergeChanges } from '@tallypaw/domain/documents/changes';
+import { getGroupedChanges, mergeChanges } from '@tallypaw/domain/documents/changes';
 import { assertEntryDate, createEntry } from '@tallypaw/domain/documents/create-entry';
 import {
   listEntryCategoryIds,
@@ -10,6 +10,7 @@ import {
 } from '@tallypaw/domain/documents/entry';
 import { getReplyMonth, type Reply } from '@tallypaw/domain/documents/reply';
 import { getSharingChanges } from '@tallypaw/domain/household/sharing';
+import { RATED_AMOUNT_FIELDS } from '@tallypaw/domain/money/conversion';
 import { splitIntoBatches } from '@tallypaw/domain/mutations/handler';
 import type { Mutation } from '@tallypaw/domain/mutations/mutation';
 import { DAILY_BONUS_XP, ENTRY_XP } from '@tallypaw/domain/pet/progress';
@@ -45,6 +46,10 @@ export async function dispatchLog(
   await session.loadMonths(
     entries.flatMap(({ date }) => listMonthsInRange(getTrailingRange(date, AVERAGE_DAY_COUNT))),
   );
+  const sharedEntries = entries.filter(({ householdId }) => householdId !== null);
+  if (sharedEntries.length > 0) {
+    await session.loadCachedHouseholdMonths(sharedEntries.map(({ date }) => getMonthOf(date)));
+  }
   const before = session.getState();
   await session.dispatch(...mutations);
   const after = session.getState();
@@ -97,7 +102,7 @@ export async function updateEntry(
 ): Promise<void> {
   const { profile, categories, today } = session.refreshToday();
   const changes: EntryChanges = {
-    ...getChangedFields<EntryEdits>(entry, edits),
+    ...getGroupedChanges<EntryEdits>(entry, edits, [RATED_AMOUNT_FIELDS]),
     ...getSharingChanges(entry, isPrivate, profile),
   };
   if (Object.keys(changes).length === 0) return;

@@ -6,7 +6,7 @@ import type { MediaStore } from '@/lib/services/media-store';
 import type { AccountSession } from './account-session';
 
 /** A device value with this prefix holds an image that the media store has not accepted yet. */
-const PENDING_PREFIX = 'receiptImage/';
+export const PENDING_IMAGE_PREFIX = 'receiptImage/';
 
 export interface ReceiptImageData {
   base64: string;
@@ -35,7 +35,7 @@ export async function queueReceiptImage(
   base64: string,
 ): Promise<void> {
   try {
-    await session.deviceValues.set(PENDING_PREFIX + key, base64);
+    await session.deviceValues.set(PENDING_IMAGE_PREFIX + key, base64);
   } catch {
     await mediaStore.put(toByteArray(base64), key);
   }
@@ -43,8 +43,8 @@ export async function queueReceiptImage(
 
 export function listPendingImages(deviceValues: Record<string, unknown>): string[] {
   return Object.keys(deviceValues)
-    .filter((name) => name.startsWith(PENDING_PREFIX) && deviceValues[name] !== undefined)
-    .map((name) => name.slice(PENDING_PREFIX.length));
+    .filter((name) => name.startsWith(PENDING_IMAGE_PREFIX) && deviceValues[name] !== undefined)
+    .map((name) => name.slice(PENDING_IMAGE_PREFIX.length));
 }
 
 /** Moves the queued images to `mediaStore`. Rejects at the first failure, and keeps the rest queued. */
@@ -54,9 +54,9 @@ export async function flushReceiptImages(
 ): Promise<void> {
   const { deviceValues } = session;
   for (const key of listPendingImages(deviceValues.store.getState())) {
-    const base64 = deviceValues.get(PENDING_PREFIX + key, z.string());
+    const base64 = deviceValues.get(PENDING_IMAGE_PREFIX + key, z.string());
     if (base64 !== undefined) await mediaStore.put(toByteArray(base64), key);
-    await deviceValues.set(PENDING_PREFIX + key, undefined);
+    await deviceValues.set(PENDING_IMAGE_PREFIX + key, undefined);
   }
 }
 
@@ -67,7 +67,7 @@ export async function loadReceiptImage(
   key: string,
 ): Promise<ReceiptImageData | null> {
   if (!isOwnKey(key, session.uid)) return null;
-  const pendingBase64 = session.deviceValues.get(PENDING_PREFIX + key, z.string());
+  const pendingBase64 = session.deviceValues.get(PENDING_IMAGE_PREFIX + key, z.string());
   if (pendingBase64 !== undefined) return { base64: pendingBase64, isPending: true };
   const bytes = await mediaStore.get(key);
   return bytes && { base64: fromByteArray(bytes), isPending: false };

@@ -4,13 +4,14 @@ import { cancelReminders } from '@/lib/reminders/reminder-schedule';
 import type { AppServices } from '@/lib/services/app-services';
 import type { AuthUser } from '@/lib/services/auth';
 import { AccountStorage } from '@/lib/storage/account-storage';
+import { listDeviceValueKeys } from '@/lib/storage/device-values';
 import { OUTBOX_PREFIX } from '@/lib/storage/outbox';
 import { AccountDeletedError } from '@/lib/sync/synchronize';
 
-import { removeDeletedAccounts } from './account-removal';
+import { removeAccount, removeDeletedAccounts } from './account-removal';
 import { AccountSession } from './account-session';
 import { watchPurchases } from './premium-actions';
-import { deleteAccountImages } from './receipt-images';
+import { PENDING_IMAGE_PREFIX } from './receipt-images';
 import { startSessionTriggers } from './session-triggers';
 
 export type SessionPhase =
@@ -32,8 +33,8 @@ export class SessionManager {
     user: null,
     phase: { status: 'opening' },
   }));
-  /** Identifies the latest attempt to open, so that an earlier one cannot publish its result. */
-  private attemptNumber = 0;
+  /** Aborts the latest attempt to open, so that it neither stores nor publishes anything more. */
+  private attempt = new AbortController();
   private closeSession: (() => void) | null = null;
 
   constructor(private readonly services: AppServices) {}
@@ -56,10 +57,11 @@ export class SessionManager {
   /** Opens the current user's account again, as after onboarding or a failure. */
   async reopen(): Promise<void> {
     this.stopSession();
-    const { attemptNumber } = this;
+    this.attempt = new AbortController();
+    const { signal } = this.attempt;
     const { user } = this.store.getState();
     const setPhase = (phase: SessionPhase): void => {
-      if (attemptNumber === this.attemptNumber) this.store.setState({ phase });
+      if (!signal.aborted) this.store.setState({ phase });
     };
     if (user === null) {
       setPhase({ status: 'signedOut' });
@@ -69,11 +71,12 @@ export class SessionManager {
 
     setPhase({ status: 'opening' });
     try {
-      const session = await AccountSession.open(this.services, user.uid, (entryCount) =>
-        setPhase({ status: 'downloading', entryCount }),
-      );
+      const session = await AccountSession.open(this.services, user.uid, {
+        onDownloadProgress: (entryCount) => setPhase({ status: 'downloading', entryCount }),
+        signal,
+      });
       if (session === null) return setPhase({ status: 'onboarding' });
-      if (attemptNumber === this.attemptNumber) this.startSession(session);
+      if (!signal.aborted) this.startSession(session);
     } catch (error) {
       setPhase({ status: 'failed', error });
     }
@@ -82,13 +85,16 @@ export class SessionManager {
   /** Removes the account's data from the phone, except for receipt images, and signs out. */
   async signOut(): Promise<void> {
     const { user, phase } = this.store.getState();
+    if (user === null) return;
     this.stopSession();
     this.store.setState({ phase: { status: 'opening' } });
     try {
-      const storage = user && (await AccountStorage.open(this.services.storage, user.uid));
+      const storage = await AccountStorage.open(this.services.storage, user.uid);
       // Only an open session can warn about unsynced changes, so without one they are kept.
-      const hasUnseenChanges = phase.status !== 'ready' && storage?.listKeys(OUTBOX_PREFIX).length;
-      if (!hasUnseenChanges) await storage?.clear();
+      const hasUnseenChanges =
+        phase.status !== 'ready' && storage.listKeys(OUTBOX_PREFIX).length > 0;
+      if (!hasUnseenChanges)
+        await storage.clear(listDeviceValueKeys(storage, PENDING_IMAGE_PREFIX));
       await this.services.auth.signOut();
     } catch (error) {
       await this.reopen();
@@ -96,9 +102,13 @@ export class SessionManager {
     }
   }
 
-  /** Like `signOut`, for an account that no longer exists. Its receipt images go too. */
+  /**
+   * Like `signOut`, for an account that no longer exists. Its receipt images go too. A sync can
+   * notice the deletion first, so by now nobody or another user may be signed in.
+   */
   async signOutDeletedAccount(uid: string): Promise<void> {
-    await Promise.all([this.signOut(), deleteAccountImages(this.services.mediaStore, uid)]);
+    if (this.store.getState().user?.uid === uid) await this.signOut();
+    await removeAccount(this.services, uid);
   }
 
   private startSession(session: AccountSession): void {
@@ -124,7 +134,7 @@ export class SessionManager {
   }
 
   private stopSession(): void {
-    this.attemptNumber += 1;
+    this.attempt.abort();
     this.closeSession?.();
     this.closeSession = null;
   }

@@ -1,4 +1,4 @@
-import { getMonthOf, getMonthRange } from '@tallypaw/domain/calendar/dates';
+import { getMonthOf } from '@tallypaw/domain/calendar/dates';
 import { budgetSchema } from '@tallypaw/domain/documents/budget';
 import { entrySchema } from '@tallypaw/domain/documents/entry';
 import { householdSchema, memberSchema } from '@tallypaw/domain/documents/household';
@@ -54,8 +54,7 @@ export function createHouseholdRemote(
       const budgets = query(collectionGroup(firestore, 'budgets'), isInHousehold);
       return fetchPartnerRows(budgets, budgetSchema);
     },
-    fetchPartnerEntries(month) {
-      const { start, end } = getMonthRange(month);
+    fetchPartnerEntries({ start, end }) {
       const entries = query(sharedEntries, where('date', '>=', start), where('date', '<=', end));
       return fetchPartnerRows(entries, entrySchema);
     },

@@ -1,4 +1,4 @@
-import type { YearMonth } from '@tallypaw/domain/calendar/dates';
+import type { DateRange, YearMonth } from '@tallypaw/domain/calendar/dates';
 import type { Budget } from '@tallypaw/domain/documents/budget';
 import type { CollectionName, DocumentWrite } from '@tallypaw/domain/documents/collections';
 import type { Entry } from '@tallypaw/domain/documents/entry';
@@ -36,7 +36,7 @@ export interface HouseholdRemote {
   fetchHousehold(): Promise<Household>;
   fetchMembers(): Promise<Member[]>;
   fetchPartnerBudgets(): Promise<Budget[]>;
-  fetchPartnerEntries(month: YearMonth): Promise<Entry[]>;
+  fetchPartnerEntries(range: DateRange): Promise<Entry[]>;
   /** Resolves to the month of the oldest shared entry, or null when there is none. */
   fetchEarliestMonth(): Promise<YearMonth | null>;
   updateOwnPet(pet: MemberPet): Promise<void>;

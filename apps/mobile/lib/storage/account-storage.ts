@@ -74,12 +74,14 @@ export class AccountStorage {
     this.isClosed = true;
   }
 
-  /** Closes the storage and removes every value. */
-  async clear(): Promise<void> {
+  /** Closes the storage and removes every value except those of `keptKeys`. */
+  async clear(keptKeys: readonly string[] = []): Promise<void> {
     this.close();
     // Without the account record, an interrupted removal cannot pass for a complete account.
     await this.storage.multiRemove([this.keyPrefix + ACCOUNT_RECORD_KEY]);
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.keyPrefix));
+    const keys = (await this.storage.getAllKeys())
+      .filter((key) => key.startsWith(this.keyPrefix))
+      .filter((key) => !keptKeys.includes(key.slice(this.keyPrefix.length)));
     if (keys.length > 0) await this.storage.multiRemove(keys);
   }
 

@@ -5,6 +5,11 @@ import type { AccountStorage } from './account-storage';
 
 const KEY_PREFIX = 'device/';
 
+/** Lists the storage keys of the device values whose names start with `namePrefix`. */
+export function listDeviceValueKeys(storage: AccountStorage, namePrefix: string): string[] {
+  return storage.listKeys(KEY_PREFIX + namePrefix);
+}
+
 /** Small values of one account that stay on this phone. All of them load with the account. */
 export class DeviceValues {
   private constructor(

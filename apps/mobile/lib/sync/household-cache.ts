@@ -1,6 +1,12 @@
-import { timestampSchema, yearMonthSchema, type YearMonth } from '@tallypaw/domain/calendar/dates';
+import {
+  getMonthOf,
+  mergeMonthsIntoRanges,
+  timestampSchema,
+  yearMonthSchema,
+  type YearMonth,
+} from '@tallypaw/domain/calendar/dates';
 import { budgetSchema } from '@tallypaw/domain/documents/budget';
-import { entrySchema } from '@tallypaw/domain/documents/entry';
+import { entrySchema, type Entry } from '@tallypaw/domain/documents/entry';
 import {
   householdSchema,
   memberSchema,
@@ -14,7 +20,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock } from '@/lib/services/clock';
-import type { Remote } from '@/lib/services/remote';
+import type { HouseholdRemote, Remote } from '@/lib/services/remote';
 import type { AccountStorage } from '@/lib/storage/account-storage';
 
 const KEY_PREFIX = 'household/';
@@ -72,8 +78,15 @@ export class HouseholdCache {
     });
   }
 
-  /** Fetches the members, and the rows that are missing or whose owner's stamp has changed. */
-  async refresh(profile: Profile, ownPet: MemberPet, currentMonth: YearMonth): Promise<void> {
+  /**
+   * Fetches the members, and the rows that are missing or whose owner's stamp has changed. Then
+   * publishes `ownPet` to the other members, unless it is null.
+   */
+  async refresh(
+    profile: Profile,
+    ownPet: MemberPet | null,
+    currentMonth: YearMonth,
+  ): Promise<void> {
     const { ownerId, householdId } = profile;
     const months = [...new Set([currentMonth, ...[...this.watchedMonthLists].flat()])];
     await this.load(months);
@@ -83,7 +96,8 @@ export class HouseholdCache {
     const remote = this.remote.getHousehold(ownerId, householdId);
     const cached = this.store.getState();
     // The stamps are read first, so a row written during the refresh is fetched again next time.
-    const [details, members] = await Promise.all([remote.fetchHousehold(), remote.fetchMembers()]);
+    const members = await remote.fetchMembers();
+    const details = await remote.fetchHousehold();
     members.sort((left, right) => left.joinedAt - right.joinedAt);
     const stamps = getPartnerStamps(members, ownerId);
     const current =
@@ -94,19 +108,14 @@ export class HouseholdCache {
     const missingMonths = months.filter(
       (month) => current === null || !(month in cached.partnerEntriesByMonth),
     );
-    const [partnerBudgets, earliestMonth, fetchedMonths] = await Promise.all([
-      current ? current.partnerBudgets : remote.fetchPartnerBudgets(),
-      current ? current.earliestMonth : remote.fetchEarliestMonth(),
-      Promise.all(
-        missingMonths.map(
-          async (month) => [month, await remote.fetchPartnerEntries(month)] as const,
-        ),
-      ),
-    ]);
+    const partnerBudgets = current ? current.partnerBudgets : await remote.fetchPartnerBudgets();
+    const earliestMonth = current ? current.earliestMonth : await remote.fetchEarliestMonth();
+    const fetchedEntries = await fetchMonths(remote, missingMonths);
     const fetchedAt = this.clock.now().getTime();
     const household = { ...details, members, partnerBudgets, earliestMonth, fetchedAt };
-    await this.save(household, Object.fromEntries(fetchedMonths), current === null);
+    await this.save(household, fetchedEntries, current === null);
 
+    if (ownPet === null) return;
     const publishedPet = members.find(({ userId }) => userId === ownerId)?.pet;
     if (JSON.stringify(publishedPet) !== JSON.stringify(ownPet)) await remote.updateOwnPet(ownPet);
   }
@@ -139,6 +148,20 @@ export class HouseholdCache {
       this.store.setState(EMPTY_STATE, true);
     });
   }
+}
+
+/** Makes one query for each run of consecutive months. A month without entries gets an empty list. */
+async function fetchMonths(
+  remote: HouseholdRemote,
+  months: readonly YearMonth[],
+): Promise<EntriesByMonth> {
+  const entriesByMonth = Object.fromEntries(months.map((month) => [month, [] as Entry[]]));
+  for (const range of mergeMonthsIntoRanges(months)) {
+    for (const entry of await remote.fetchPartnerEntries(range)) {
+      entriesByMonth[getMonthOf(entry.date)]?.push(entry);
+    }
+  }
+  return entriesByMonth;
 }
 
 function getPartnerStamps(members: readonly Member[], uid: string): string {

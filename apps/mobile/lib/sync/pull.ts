@@ -32,13 +32,11 @@ export async function pullChanges(
   for (const collection of MONTHLY_COLLECTIONS) {
     await remote.fetchChanges(collection, localRevision, storePage);
   }
-  await Promise.all(
-    RESIDENT_COLLECTIONS.map((collection) =>
-      remote.fetchChanges(collection, localRevision, async (page) => {
-        writes.push(...page);
-      }),
-    ),
-  );
+  for (const collection of RESIDENT_COLLECTIONS) {
+    await remote.fetchChanges(collection, localRevision, async (page) => {
+      writes.push(...page);
+    });
+  }
   return { ...remoteProfile, writes };
 }
 

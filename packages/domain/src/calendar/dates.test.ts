@@ -8,6 +8,7 @@ import {
   listMonths,
   shiftDate,
   shiftMonth,
+  mergeMonthsIntoRanges,
 } from './dates';
 
 describe('formatIsoDate', () => {
@@ -50,5 +51,14 @@ describe('getDateInMonth', () => {
 describe('listMonths', () => {
   it('is empty for a reversed range', () => {
     expect(listMonths('2027-02', '2027-01')).toEqual([]);
+  });
+});
+
+describe('mergeMonthsIntoRanges', () => {
+  it('merges consecutive months and keeps a gap', () => {
+    expect(mergeMonthsIntoRanges(['2026-05', '2026-01', '2025-12'])).toEqual([
+      { start: '2025-12-01', end: '2026-01-31' },
+      { start: '2026-05-01', end: '2026-05-31' },
+    ]);
   });
 });

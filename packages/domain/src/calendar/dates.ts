@@ -82,6 +82,18 @@ export function listMonthsInRange(range: DateRange): YearMonth[] {
   return listMonths(getMonthOf(range.start), getMonthOf(range.end));
 }
 
+/** Returns the fewest ranges that cover exactly the distinct `months`, oldest first. */
+export function mergeMonthsIntoRanges(months: readonly YearMonth[]): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const month of [...months].sort()) {
+    const lastRange = ranges.at(-1);
+    const isAdjacent = lastRange && shiftMonth(getMonthOf(lastRange.end), 1) === month;
+    if (isAdjacent) lastRange.end = getMonthRange(month).end;
+    else ranges.push(getMonthRange(month));
+  }
+  return ranges;
+}
+
 export function isDateInRange(date: IsoDate, range: DateRange): boolean {
   return date >= range.start && date <= range.end;
 }

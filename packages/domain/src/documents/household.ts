@@ -28,8 +28,8 @@ export const memberSchema = z.object({
   /** A former member left and kept their shared entries in the history. They can read nothing. */
   role: z.enum(['owner', 'member', 'former']),
   joinedAt: timestampSchema,
-  /** Changes whenever one of this member's shared rows does. */
-  sharedRevision: z.int(),
+  /** Changes whenever one of this member's shared rows does. The rules allow any 64-bit integer. */
+  sharedRevision: z.number(),
   /** The member writes this field, so a malformed value must not hide the member. */
   pet: memberPetSchema.nullable().catch(null),
 });

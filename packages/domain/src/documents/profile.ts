@@ -32,7 +32,6 @@ export const profileSettingsSchema = z.object({
   isSharedByDefault: z.boolean(),
   activePetId: documentIdSchema,
 });
-export type ProfileSettings = z.infer<typeof profileSettingsSchema>;
 
 /** The document `users/{uid}`. */
 export const profileSchema = profileSettingsSchema.extend({

@@ -5,9 +5,9 @@ import { createUserTextSchema } from '../text/mask-card-numbers';
 import { documentIdSchema } from './document-id';
 import type { Entry } from './entry';
 
-export const MAX_REPLY_LENGTH = 300;
+const MAX_REPLY_LENGTH = 300;
 
-export const toneSchema = z.enum(['praise', 'concern', 'neutral']);
+const toneSchema = z.enum(['praise', 'concern', 'neutral']);
 export type Tone = z.infer<typeof toneSchema>;
 
 /** The pet's answer to one entry. Only its owner can read it, since it can name private totals. */

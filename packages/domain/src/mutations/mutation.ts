@@ -39,7 +39,7 @@ const HANDLERS = {
   deleteImportBatch,
 };
 
-export type MutationType = keyof typeof HANDLERS;
+type MutationType = keyof typeof HANDLERS;
 
 /** One user action: its `type` beside the fields of that handler's schema. */
 export type Mutation = {

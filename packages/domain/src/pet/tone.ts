@@ -28,7 +28,7 @@ export interface ScopedLimit extends LimitStatus {
   scope: LedgerScope;
 }
 
-export interface CategoryLimit extends ScopedLimit {
+interface CategoryLimit extends ScopedLimit {
   categoryId: string;
 }
 
@@ -67,9 +67,11 @@ function getEntryLimits(
 ): EntryLimits {
   const month = getMonthOf(entry.date);
   const budget = getEffectiveBudget(ledger?.budgets ?? [], month);
-  if (ledger === null || budget === null) return { categoryLimits: [], overallLimit: null };
+  // Undefined for a household month that has not been fetched, whose spend is unknown.
+  const entries = ledger?.entriesByMonth[month];
+  if (entries === undefined || budget === null) return { categoryLimits: [], overallLimit: null };
 
-  const summary = summarizeSpending(ledger.entriesByMonth[month] ?? [], target);
+  const summary = summarizeSpending(entries, target);
   const status = getBudgetStatus(budget, summary, target);
   const categoryLimits = (entry.items.length > 0 ? entry.items : [entry]).flatMap(
     ({ categoryId }) => {

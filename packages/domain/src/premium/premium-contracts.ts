@@ -7,7 +7,7 @@ import { defineContract } from '../callable/contract';
 export const PREMIUM_PRODUCT_ID = 'tallypaw.premium';
 
 /** What the phone's store hands over to prove a purchase. */
-export const purchaseProofSchema = z.object({
+const purchaseProofSchema = z.object({
   store: z.enum(['apple', 'google']),
   /** Apple's transaction id or Google's purchase token. It cannot be a URL's dot segment. */
   token: z.string().regex(/^\w[\w.:-]{0,2047}$/),
