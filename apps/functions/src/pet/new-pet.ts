@@ -20,7 +20,7 @@ export type NewPetFields = Pick<Pet, 'id' | 'name' | 'personality' | 'createdAt'
 /**
  * Builds a pet at the start of its form's stage and reserves its share code. The caller writes the
  * pet in the same `transaction`, and calls this after its reads. A code that is already taken fails
- * the commit, so the retried call draws another.
+ * the commit, so the retried call generates another.
  */
 export function buildNewPet(
   firestore: Firestore,

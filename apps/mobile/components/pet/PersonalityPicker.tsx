@@ -1,7 +1,8 @@
 import { PERSONALITIES, type Personality, type PetPalette } from '@tallypaw/domain/documents/pet';
 import type { CurrencyCode } from '@tallypaw/domain/money/currency';
 import type { FormId } from '@tallypaw/domain/pet/forms';
-import { fillTemplate, VOICES } from '@tallypaw/domain/pet/voices/voices';
+import { VOICES } from '@tallypaw/domain/pet/voices/voices';
+import { fillTemplate } from '@tallypaw/domain/text/fill-template';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -15,7 +15,7 @@ import {
 
 export const MAX_PET_COUNT = 30;
 
-/** Each pet that has grown to the final stage earns one egg. Fusion forms are born there. */
+/** Each pet that has grown to the final stage earns one egg. A fusion starts there and earns none. */
 export function canHatchPet(pets: readonly Pet[]): boolean {
   const raisedPets = pets.filter((pet) => !isFusionForm(pet.formId));
   const grownCount = raisedPets.filter((pet) => pet.stage === FINAL_STAGE).length;

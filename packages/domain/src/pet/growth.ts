@@ -6,7 +6,7 @@ interface NextStage {
   stage: Exclude<Stage, 0>;
   thresholdXp: number;
   remainingXp: number;
-  /** `xp / thresholdXp`, as the figures beside the bar read. */
+  /** `xp / thresholdXp`, so that the progress bar agrees with its label. */
   progress: number;
 }
 

@@ -5,10 +5,11 @@ import type { Entry } from '../documents/entry';
 import type { Personality } from '../documents/pet';
 import { formatAmount } from '../money/amount';
 import type { CurrencyCode } from '../money/currency';
+import { fillTemplate } from '../text/fill-template';
 import { createUserTextSchema } from '../text/mask-card-numbers';
 import type { ToneCause, ToneFacts } from './tone';
 import { REPLY_TOPICS, type ReplyTopic } from './voices/voice';
-import { fillTemplate, getLineAt, VOICES } from './voices/voices';
+import { getLineAt, VOICES } from './voices/voices';
 
 const valueSchema = createUserTextSchema(80).optional();
 
@@ -49,8 +50,8 @@ const CAUSES_BY_PRIORITY: ToneCause[] = [
 ];
 
 /**
- * Returns the entry that the one reply to `evaluatedEntries` is about: the one with the most
- * pressing cause, and among equals the last, whose totals include the others.
+ * Returns the entry that the one reply to `evaluatedEntries` is about: the one with the cause
+ * of the highest priority, and among equals the last, whose totals include the others.
  */
 export function selectAnsweredEntry<Evaluated extends EvaluatedEntry>(
   evaluatedEntries: readonly Evaluated[],

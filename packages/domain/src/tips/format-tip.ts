@@ -1,7 +1,7 @@
 import type { Personality } from '../documents/pet';
 import { formatAmount } from '../money/amount';
 import type { CurrencyCode } from '../money/currency';
-import { fillTemplate } from '../pet/voices/voices';
+import { fillTemplate } from '../text/fill-template';
 import { ADVICE_TEMPLATES } from './advice-templates';
 import type { Pattern } from './pattern';
 import type { Tip } from './tips-contracts';

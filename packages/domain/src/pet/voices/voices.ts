@@ -15,15 +15,6 @@ export const VOICES: Record<Personality, Voice> = {
   cheerful: CHEERFUL_VOICE,
 };
 
-/** Replaces each `{name}` in one pass, so braces inside a value stay text. */
-export function fillTemplate(template: string, values: Record<string, string | undefined>): string {
-  return template.replace(/\{(\w+)\}/g, (_placeholder, name: string) => {
-    const value = values[name];
-    if (value === undefined) throw new Error(`values has no ${name} for template "${template}"`);
-    return value;
-  });
-}
-
 export function getLineAt(lines: readonly string[], index: number): string {
   const line = lines[index];
   if (line === undefined) throw new RangeError(`index ${index} is outside ${lines.length} lines`);
