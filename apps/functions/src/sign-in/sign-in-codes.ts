@@ -4,22 +4,21 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
 } from '@tallypaw/domain/sign-in/sign-in-contracts';
-import { FieldValue, type DocumentReference } from 'firebase-admin/firestore';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { createCommonRefusal } from '../callable/refusal';
 import type { FunctionDependencies } from '../dependencies';
 import { computeKeyedHash } from './keyed-hash';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
-const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * 60_000;
+const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MINUTES * millisecondsInMinute;
 const RESEND_INTERVAL_MS = 30_000;
 const MAX_ATTEMPT_COUNT = 5;
 
 /** Limits on the codes for one address. A successful sign-in resets them. */
 const ADDRESS_LIMITS = [
-  { maxCodeCount: 5, windowMs: HOUR_MS },
-  { maxCodeCount: 15, windowMs: DAY_MS },
+  { maxCodeCount: 5, windowMs: millisecondsInHour },
+  { maxCodeCount: 15, windowMs: millisecondsInDay },
 ];
 
 interface SignInCodeDocument {
@@ -37,7 +36,7 @@ interface IssuedCode {
   resendAfterSeconds: number;
 }
 
-type CodeCheck = 'valid' | 'wrong-code' | 'expired-code' | 'too-many-attempts';
+type RedemptionResult = 'valid' | 'wrong-code' | 'expired-code' | 'too-many-attempts';
 
 export function getSignInCodeReference(
   dependencies: FunctionDependencies,
@@ -54,7 +53,7 @@ export function issueCode(dependencies: FunctionDependencies, email: string): Pr
 
   return dependencies.firestore.runTransaction(async (transaction) => {
     const stored = (await transaction.get(reference)).data() as SignInCodeDocument | undefined;
-    const issueTimes = (stored?.issueTimes ?? []).filter((time) => time > now - DAY_MS);
+    const issueTimes = (stored?.issueTimes ?? []).filter((time) => time > now - millisecondsInDay);
     const lastIssueTime = issueTimes.at(-1) ?? -Infinity;
     if (stored?.codeHash && now < lastIssueTime + RESEND_INTERVAL_MS) {
       const resendAfterSeconds = toSeconds(lastIssueTime + RESEND_INTERVAL_MS - now);
@@ -68,21 +67,32 @@ export function issueCode(dependencies: FunctionDependencies, email: string): Pr
       attemptCount: 0,
       issueTimes: [...issueTimes, now],
       // A TTL policy removes the document of an address that never signs in.
-      expiresAt: new Date(now + DAY_MS),
+      expiresAt: new Date(now + millisecondsInDay),
     });
     return { code, issueTime: now, resendAfterSeconds: toSeconds(RESEND_INTERVAL_MS) };
   });
 }
 
-/** Invalidates a code that never reached its owner, and stops counting it against the limits. */
-export async function withdrawCode(
+/**
+ * Invalidates the code of `issueTime`, whose mail failed, unless a newer code has replaced it. It
+ * stops counting against `ADDRESS_LIMITS` only if it has no attempts, or a mail outage would allow
+ * unlimited guesses.
+ */
+export function revokeCode(
   dependencies: FunctionDependencies,
   email: string,
   issueTime: number,
 ): Promise<void> {
-  await getSignInCodeReference(dependencies, email).update({
-    codeHash: null,
-    issueTimes: FieldValue.arrayRemove(issueTime),
+  const reference = getSignInCodeReference(dependencies, email);
+
+  return dependencies.firestore.runTransaction(async (transaction) => {
+    const stored = (await transaction.get(reference)).data() as SignInCodeDocument | undefined;
+    if (stored?.issueTimes.at(-1) !== issueTime) return;
+    const { attemptCount, issueTimes } = stored;
+    transaction.update(reference, {
+      codeHash: null,
+      issueTimes: attemptCount === 0 ? issueTimes.slice(0, -1) : issueTimes,
+    });
   });
 }
 
@@ -91,7 +101,7 @@ export function redeemCode(
   dependencies: FunctionDependencies,
   email: string,
   code: string,
-): Promise<CodeCheck> {
+): Promise<RedemptionResult> {
   const reference = getSignInCodeReference(dependencies, email);
   const now = dependencies.clock.now().getTime();
 
@@ -118,7 +128,11 @@ function enforceAddressLimits(issueTimes: number[], now: number): void {
   );
   const waitMs = Math.max(...waitTimesMs);
   if (waitMs > 0) {
-    throw createCommonRefusal('rate-limited', 'too many codes for email', toSeconds(waitMs));
+    throw createCommonRefusal(
+      'rate-limited',
+      'email has reached its hourly or daily code limit',
+      toSeconds(waitMs),
+    );
   }
 }
 

@@ -8,7 +8,7 @@ import { definePublicCallable, type Callable } from '../callable/define-callable
 import { createRefusal } from '../callable/refusal';
 import type { FunctionDependencies } from '../dependencies';
 import { enforceClientRateLimit } from './client-rate-limit';
-import { issueCode, redeemCode, withdrawCode } from './sign-in-codes';
+import { issueCode, redeemCode, revokeCode } from './sign-in-codes';
 import { createSignInMail } from './sign-in-mail';
 import { findOrCreateVerifiedUser } from './verified-user';
 
@@ -25,7 +25,7 @@ export function createSignInFunctions(
         await dependencies.mailer.send(createSignInMail(email, code));
       } catch (error) {
         logger.error('Sending the sign-in code failed', error);
-        await withdrawCode(dependencies, email, issueTime);
+        await revokeCode(dependencies, email, issueTime);
         throw createRefusal(requestSignInCodeContract, 'mail-failed');
       }
       return { resendAfterSeconds };
@@ -36,8 +36,8 @@ export function createSignInFunctions(
     verifySignInCodeContract,
     async ({ clientAddress, request: { email, code } }) => {
       await enforceClientRateLimit(dependencies, verifySignInCodeContract.name, clientAddress);
-      const check = await redeemCode(dependencies, email, code);
-      if (check !== 'valid') throw createRefusal(verifySignInCodeContract, check);
+      const result = await redeemCode(dependencies, email, code);
+      if (result !== 'valid') throw createRefusal(verifySignInCodeContract, result);
       const uid = await findOrCreateVerifiedUser(dependencies.auth, email);
       return { customToken: await dependencies.auth.createCustomToken(uid) };
     },

@@ -9,7 +9,7 @@ export async function findOrCreateVerifiedUser(auth: Auth, email: string): Promi
   if (!user) return (await auth.createUser({ email, emailVerified: true })).uid;
 
   if (!user.emailVerified) {
-    // Whoever registered the address without proving it must not keep access to the account.
+    // Whoever registered `email` without verifying it must not keep access to the account.
     const providersToUnlink = user.providerData.map(({ providerId }) => providerId);
     await auth.updateUser(user.uid, { emailVerified: true, providersToUnlink });
     await auth.revokeRefreshTokens(user.uid);
