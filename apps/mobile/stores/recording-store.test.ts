@@ -48,6 +48,15 @@ describe('createRecordingStore', () => {
     expect(start).not.toHaveBeenCalled();
   });
 
+  it('does not deliver a cancelled recording when start is called before it has ended', async () => {
+    const { store, onRecorded, finished } = startRecording();
+    await jest.advanceTimersByTimeAsync(300);
+    store.getState().cancel();
+    await store.getState().start(onRecorded);
+    await finished;
+    expect(onRecorded).not.toHaveBeenCalled();
+  });
+
   it('reports a recorder that fails', async () => {
     const { store, finished } = startRecording({ start: () => Promise.reject(new Error('busy')) });
     await finished;

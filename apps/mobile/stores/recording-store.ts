@@ -29,14 +29,14 @@ export function createRecordingStore(recorder: Recorder): RecordingStore {
     /** Samples the level of `session` until the user or the time limit ends it. */
     async function waitForEnd(session: RecordingSession): Promise<void> {
       const sampleLevel = (): void => set({ levels: [...get().levels, session.getLevel()] });
-      const sampling = setInterval(sampleLevel, LEVEL_INTERVAL_MS);
-      const timeLimit = setTimeout(() => endRecording(), MAX_RECORDING_SECONDS * 1000);
+      const samplingInterval = setInterval(sampleLevel, LEVEL_INTERVAL_MS);
+      const durationTimeout = setTimeout(() => endRecording(), MAX_RECORDING_SECONDS * 1000);
       set({ status: 'recording' });
       await new Promise<void>((resolve) => {
         endRecording = resolve;
       });
-      clearInterval(sampling);
-      clearTimeout(timeLimit);
+      clearInterval(samplingInterval);
+      clearTimeout(durationTimeout);
       sampleLevel();
       set({ status: 'stopping' });
     }
@@ -62,8 +62,11 @@ export function createRecordingStore(recorder: Recorder): RecordingStore {
       status: 'idle',
       levels: [],
       async start(onRecorded) {
+        const { status } = get();
+        if (status === 'recording' || status === 'stopping') return;
         isCancelled = false;
-        if (['starting', 'recording', 'stopping'].includes(get().status)) return;
+        // Clearing `isCancelled` has resumed the start that is in progress.
+        if (status === 'starting') return;
         set({ status: 'starting', levels: [] });
         set({ status: await record(onRecorded).catch(() => 'failed' as const) });
       },

@@ -16,7 +16,7 @@ const TEMPLATE_HISTORY_KEY = 'replyTemplateHistory';
 
 /**
  * Resolves to the AI service's line, or to the draft when the call fails, has no line, or takes
- * longer than `REPLY_TIMEOUT_MS`. The client's own timeout would not cover fetching the ID token.
+ * longer than `REPLY_TIMEOUT_MS`.
  */
 export function fetchReplyText(
   functions: FunctionClient,
