@@ -11,21 +11,23 @@ runCommand(async () => {
   const { values } = parseArgs({
     options: {
       lan: { type: 'boolean', default: false },
-      'reload-delay': { type: 'string', default: '0.5' },
+      'reload-delay': { type: 'string' },
     },
   });
+  const reloadDelaySeconds = values['reload-delay'];
 
   return runWithStack(
     {
       isLan: values.lan,
       isInteractive: true,
       dataDirectory: resolveFromRoot('.dev-data/emulators'),
-      reloadDelayMs: Number(values['reload-delay']) * 1000,
+      reloadDelayMs: reloadDelaySeconds ? Number(reloadDelaySeconds) * 1000 : undefined,
       onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
     },
     async () => {
       await Promise.all([seedMissingTestLogins(), warmUpFunction('generatePetReply')]);
       printInstructions();
+      // Never settles: the stack runs until it is interrupted or a service exits.
       return new Promise<never>(() => undefined);
     },
   );

@@ -36,7 +36,7 @@ interface ChildServiceOptions {
   args: string[];
   cwd?: string;
   env?: Record<string, string>;
-  /** Gives the process the terminal. Otherwise its output goes to the log file of `name`. */
+  /** Attaches the process to the terminal. Otherwise its output goes to the log file of `name`. */
   isInteractive?: boolean;
 }
 
@@ -47,11 +47,11 @@ export function getLogPath(name: string): string {
 export function startChildService(options: ChildServiceOptions): ChildService {
   const { name, command, args, cwd = resolveFromRoot(), env, isInteractive = false } = options;
   mkdirSync(resolveFromRoot('.cache/logs'), { recursive: true });
-  const log = openSync(getLogPath(name), 'w');
+  const logDescriptor = openSync(getLogPath(name), 'w');
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...TOOL_ENVIRONMENT, ...env },
-    stdio: isInteractive ? 'inherit' : ['ignore', log, log],
+    stdio: isInteractive ? 'inherit' : ['ignore', logDescriptor, logDescriptor],
     // Its own process group keeps Ctrl-C from reaching it: a second SIGINT aborts a data export.
     detached: !isInteractive,
   });

@@ -27,7 +27,7 @@ export function startEmulators({ isLan, dataDirectory }: EmulatorOptions): Child
       `--config=${isLan ? writeLanConfig() : CONFIG_PATH}`,
       ...(dataDirectory ? prepareDataArguments(dataDirectory) : []),
     ],
-    // The default of 10 seconds for loading the bundle is too short on a busy machine.
+    // The default of 10 seconds for loading the bundle is too short under CPU load.
     env: { FUNCTIONS_DISCOVERY_TIMEOUT: '60' },
   });
 }

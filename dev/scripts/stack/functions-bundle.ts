@@ -23,13 +23,16 @@ export const BUNDLE_OPTIONS = {
   logLevel: 'error',
 } satisfies BuildOptions;
 
+const DEFAULT_RELOAD_DELAY_MS = 500;
 const DEV_BUNDLE_PATH = resolveFromRoot('dev/functions/dist/index.js');
 
 /**
  * Builds the dev functions, and again on each change. Writing the bundle restarts every function,
- * so a write waits `reloadDelayMs` and takes in the changes of that time.
+ * so the changes within `reloadDelayMs` are batched into one write.
  */
-export async function watchDevFunctions(reloadDelayMs: number): Promise<Service> {
+export async function watchDevFunctions(
+  reloadDelayMs: number = DEFAULT_RELOAD_DELAY_MS,
+): Promise<Service> {
   let latestBundle = '';
   let writtenBundle = '';
   let timer: ReturnType<typeof setTimeout> | undefined;

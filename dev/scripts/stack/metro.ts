@@ -4,8 +4,13 @@ import { resolveFromRoot } from './paths';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
+interface MetroOptions {
+  isLan?: boolean;
+  isInteractive?: boolean;
+}
+
 /** Serves dev/mobile to the browser and to a development build. */
-export function startMetro({ isLan = false, isInteractive = false }): ChildService {
+export function startMetro({ isLan, isInteractive }: MetroOptions): ChildService {
   const hostArgument = isLan ? '--lan' : '--localhost';
   return startChildService({
     name: 'metro',

@@ -37,20 +37,27 @@ export async function runWithStack(
   console.log('Starting the emulators, the mail inbox and Metro. Logs are in .cache/logs.');
 
   const services: Service[] = [];
+  const shutdown = new AbortController();
   const interrupted = new Promise<number>((resolve) => {
     for (const signal of STOP_SIGNALS) {
       process.on(signal, () => resolve(128 + constants.signals[signal]));
     }
   });
 
+  /** A process that started after an interrupt would be missed by the shutdown and keep its port. */
+  function startChild(start: (options: StackOptions) => ChildService): ChildService {
+    shutdown.signal.throwIfAborted();
+    const child = start(options);
+    services.push(child);
+    return child;
+  }
+
   async function startAndRunTask(): Promise<number> {
     services.push(await startMailInbox(options.onMail));
-    services.push(await watchDevFunctions(options.reloadDelayMs ?? 500));
-    const emulators = startEmulators(options);
-    services.push(emulators);
+    services.push(await watchDevFunctions(options.reloadDelayMs));
+    const emulators = startChild(startEmulators);
     await emulators.waitUntilReady(areEmulatorsReady);
-    const metro = startMetro(options);
-    services.push(metro);
+    const metro = startChild(startMetro);
     await metro.waitUntilReady(() => isPortInUse(PORTS.metro));
     return Promise.race([
       task(),
@@ -63,6 +70,7 @@ export async function runWithStack(
   try {
     return await Promise.race([startAndRunTask(), interrupted]);
   } finally {
+    shutdown.abort();
     await Promise.all(services.map((service) => service.stop()));
   }
 }
