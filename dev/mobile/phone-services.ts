@@ -10,7 +10,10 @@ import { createDevFirebaseServices } from './dev-firebase-services';
 import { createEmulatorClients } from './emulator-clients';
 import { BillingStandIn } from './stand-ins/billing';
 
-/** Uses the real device adapters except billing, and the emulators on the computer that serves the bundle. */
+/**
+ * Uses the emulators on the host that serves the bundle, and the real device adapters except for
+ * billing and the identity providers.
+ */
 export function createPhoneServices(): AppServices {
   const secureStorage = createDeviceSecureStorage();
   const clients = createEmulatorClients({

@@ -4,7 +4,7 @@ import { readUserCollection, seedAccount } from '../support/emulators';
 import { logSimpleEntry, press, readPetSpeech } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
-describe('acceptance check 1: first entry', () => {
+describe('first entry', () => {
   it('answers 12.50 in Groceries and grants 30 XP, a streak of 1 and 1 food', async () => {
     const user = await seedAccount();
     await renderApp({ user });

@@ -8,7 +8,7 @@ import { readUserCollection, seedAccount } from '../support/emulators';
 import { logSimpleEntry, press, readPetSpeech } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
-describe('acceptance check 2: concern reply', () => {
+describe('concern reply', () => {
   it('answers 10 in Dining at 95 of 100 with concern, and Budget shows −5 in red', async () => {
     const today = formatIsoDate(new Date());
     const user = await seedAccount({

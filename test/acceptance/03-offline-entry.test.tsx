@@ -4,7 +4,7 @@ import { readUserCollection, seedAccount } from '../support/emulators';
 import { logSimpleEntry, press, readPetSpeech } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
-describe('acceptance check 3: offline entry', () => {
+describe('offline entry', () => {
   it('saves with a template reply, survives a restart and syncs once back online', async () => {
     const user = await seedAccount();
     const app = await renderApp({ user });

@@ -7,7 +7,7 @@ import { renderApp } from '../support/render-app';
 
 const RECOGNITION_TIMEOUT_MS = 60_000;
 
-describe('acceptance check 4: receipt scan', () => {
+describe('receipt scan', () => {
   it('reviews three editable lines and saves one entry with three items', async () => {
     const user = await seedAccount();
     const app = await renderApp({ user });

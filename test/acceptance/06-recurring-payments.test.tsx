@@ -4,7 +4,7 @@ import { readUserCollection, seedAccount } from '../support/emulators';
 import { fill, press } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
-describe('acceptance check 6: recurring payments', () => {
+describe('recurring payments', () => {
   it.each([
     [2026, 28],
     [2024, 29],

@@ -13,7 +13,7 @@ const STATEMENT = [
   '19/03/2026,Noodle House,-23.80',
 ].join('\r\n');
 
-describe('acceptance check 7: CSV import', () => {
+describe('CSV import', () => {
   it('leaves the duplicate unchecked, lists the malformed row and imports the others', async () => {
     const existingEntry = buildEntry({
       date: '2026-03-21',

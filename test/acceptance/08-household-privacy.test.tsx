@@ -5,7 +5,7 @@ import { logSimpleEntry, press } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 import { seedHousehold } from '../support/seed-household';
 
-describe('acceptance check 8: household privacy', () => {
+describe('household privacy', () => {
   it('keeps a private entry out of the other member’s list, totals and storage', async () => {
     const { owner, member } = await seedHousehold();
     const ownerApp = await renderApp({ user: owner });

@@ -4,7 +4,7 @@ import { seedAccount } from '../support/emulators';
 import { press } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
-describe('acceptance check 11: app lock', () => {
+describe('app lock', () => {
   it('prompts before any data shows after 2 minutes away, and keeps a half-typed entry', async () => {
     const user = await seedAccount({ profile: { isLockEnabled: true } });
     const { appLifecycle, clock, deviceSecurity } = (await renderApp({ user })).services;

@@ -6,7 +6,7 @@ import { seedAccount } from '../support/emulators';
 import { press } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
-describe('acceptance check 12: CSV export', () => {
+describe('CSV export', () => {
   it("opens the share sheet with a file whose rows are March's entries", async () => {
     const user = await seedAccount({
       entries: [

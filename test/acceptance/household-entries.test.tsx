@@ -1,4 +1,4 @@
-import { formatIsoDate } from '@tallypaw/domain/calendar/dates';
+import { formatIsoDate, shiftDate } from '@tallypaw/domain/calendar/dates';
 import { screen } from '@testing-library/react-native';
 
 import { seedDocuments } from '../../dev/scripts/seed/seed-account';
@@ -24,7 +24,7 @@ describe("another member's entry", () => {
   });
 
   it('is found by a search although it predates the household', async () => {
-    await openHouseholdEntries(formatIsoDate(new Date(Date.now() - 200 * 24 * 3_600_000)));
+    await openHouseholdEntries(shiftDate(formatIsoDate(new Date()), -200));
     await fill('Search notes, items, amounts', 'paint');
     await screen.findByText('Total of these results');
     expect(await screen.findByText('Groceries · Olivia')).toBeOnTheScreen();

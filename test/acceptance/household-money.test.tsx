@@ -71,7 +71,7 @@ describe('the household scope', () => {
   it.each([
     ['PDF', 'member'],
     ['CSV', 'owner'],
-  ])('exports as %s for the %s who paid and nothing private', async (format, role) => {
+  ])('exports the shared entries with their payers as %s for the %s', async (format, role) => {
     const app = await renderApp({ user: (await seedSharedMonth())[role] });
     const { sharedFiles } = app.services.fileExporter;
 

@@ -9,7 +9,7 @@ import {
 import { openOnboardingStep } from '../../dev/scripts/screenshots/onboarding-steps';
 import { createUniqueEmail } from '../../dev/scripts/seed/seed-account';
 
-const JOURNEY_TIMEOUT_MS = 300_000;
+const TEST_TIMEOUT_MS = 300_000;
 
 let browser: Browser;
 
@@ -53,6 +53,6 @@ describe('a new user in the browser preview', () => {
       expect(await speech.last().textContent()).toMatch(/\$12\.50|groceries/i);
       expect(errors).toEqual([]);
     },
-    JOURNEY_TIMEOUT_MS,
+    TEST_TIMEOUT_MS,
   );
 });

@@ -19,7 +19,7 @@ import { TestPhone } from '../support/test-phone';
 jest.mock('firebase-functions/logger');
 
 /** Scans every top-level collection, and every collection that is nested under a user or household. */
-async function listTraces({ uid, email }: { uid: string; email: string }) {
+async function listUserDataPaths({ uid, email }: { uid: string; email: string }) {
   const collectionIds = (await adminFirestore.listCollections()).map(({ id }) => id);
   const snapshots = await Promise.all(
     [...collectionIds, 'members'].map((id) => adminFirestore.collectionGroup(id).get()),
@@ -59,9 +59,9 @@ async function interruptDeletion() {
 describe('deleteAccount', () => {
   it('leaves nothing of the user in any collection', async () => {
     const { backend, owner, deleteOwner } = await seedActiveUser();
-    expect((await listTraces(owner)).length).toBeGreaterThan(8);
+    expect((await listUserDataPaths(owner)).length).toBeGreaterThan(8);
     await deleteOwner();
-    expect(await listTraces(owner)).toEqual([]);
+    expect(await listUserDataPaths(owner)).toEqual([]);
     expect((await getSignInCodeReference(backend.dependencies, owner.email).get()).exists).toBe(
       false,
     );
@@ -75,7 +75,7 @@ describe('deleteAccount', () => {
     });
   });
 
-  it('hands the household over', async () => {
+  it('transfers the household to the other member', async () => {
     const { member, reference, deleteOwner } = await seedActiveUser();
     await deleteOwner();
     const { docs } = await reference.collection('members').get();
@@ -85,13 +85,13 @@ describe('deleteAccount', () => {
   it('resumes when called again after an interruption', async () => {
     const { owner, deleteOwner } = await interruptDeletion();
     await deleteOwner();
-    expect(await listTraces(owner)).toEqual([]);
+    expect(await listUserDataPaths(owner)).toEqual([]);
   });
 
   it('is finished by the schedule when no phone retries', async () => {
     const { backend, owner } = await interruptDeletion();
     await resumeAccountDeletions(backend.dependencies);
-    expect(await listTraces(owner)).toEqual([]);
+    expect(await listUserDataPaths(owner)).toEqual([]);
   });
 
   it('does not affect the other member’s account', async () => {

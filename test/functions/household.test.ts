@@ -22,7 +22,11 @@ async function shareEntry({ householdId }: Household, { uid }: { uid: string }) 
   await adminFirestore.doc(`users/${uid}/entries/${entry.id}`).set({ ...entry, revision: 1 });
 }
 
-function leave(household: Household, user: Household['owner'], pastEntries: 'keep' | 'withdraw') {
+function leaveHousehold(
+  household: Household,
+  user: Household['owner'],
+  pastEntries: 'keep' | 'withdraw',
+) {
   const { backend, householdId } = household;
   return backend.call(user, leaveHouseholdContract, { householdId, pastEntries });
 }
@@ -36,7 +40,7 @@ describe('joinHousehold', () => {
   it('accepts the code in lower case with spaces', async () => {
     const household = await seedHousehold();
     const typedCode = [...household.joinCode.toLowerCase()].join(' ');
-    await household.join(await seedAccount(), 'Tess', typedCode);
+    await household.joinHousehold(await seedAccount(), 'Tess', typedCode);
     expect(await readRoles(household)).toEqual({
       Olivia: 'owner',
       Marco: 'member',
@@ -45,9 +49,9 @@ describe('joinHousehold', () => {
   });
 
   it('shares nothing from the past', async () => {
-    const { join } = await seedHousehold();
+    const { joinHousehold } = await seedHousehold();
     const user = await seedAccount({ entries: [buildEntry({ isPrivate: false })] });
-    await join(user, 'Tess');
+    await joinHousehold(user, 'Tess');
     expect(await readUserCollection(user.uid, 'entries')).toMatchObject([{ householdId: null }]);
   });
 
@@ -58,22 +62,23 @@ describe('joinHousehold', () => {
   });
 
   it('refuses an unknown code', async () => {
-    const { join } = await seedHousehold();
-    expect(await getRefusalReason(join(await seedAccount(), 'Tess', '000000'))).toBe(
+    const { joinHousehold } = await seedHousehold();
+    expect(await getRefusalReason(joinHousehold(await seedAccount(), 'Tess', '000000'))).toBe(
       'unknown-code',
     );
   });
 
   it('refuses a second join', async () => {
-    const { join, member } = await seedHousehold();
-    expect(await getRefusalReason(join(member, 'Marco'))).toBe('already-member');
+    const { joinHousehold, member } = await seedHousehold();
+    expect(await getRefusalReason(joinHousehold(member, 'Marco'))).toBe('already-member');
   });
 
   it('refuses even the right code after ten wrong guesses', async () => {
-    const { join } = await seedHousehold();
+    const { joinHousehold } = await seedHousehold();
     const user = await seedAccount();
-    for (let count = 0; count < 10; count++) await getRefusalReason(join(user, 'Tess', '000000'));
-    expect(await getRefusalReason(join(user, 'Tess'))).toBe('rate-limited');
+    for (let count = 0; count < 10; count++)
+      await getRefusalReason(joinHousehold(user, 'Tess', '000000'));
+    expect(await getRefusalReason(joinHousehold(user, 'Tess'))).toBe('rate-limited');
   });
 });
 
@@ -88,9 +93,9 @@ describe('createHousehold', () => {
 
 describe('renewJoinCode', () => {
   it('invalidates the old code', async () => {
-    const { backend, owner, join } = await seedHousehold();
+    const { backend, owner, joinHousehold } = await seedHousehold();
     await backend.call(owner, renewJoinCodeContract, null);
-    expect(await getRefusalReason(join(await seedAccount(), 'Tess'))).toBe('unknown-code');
+    expect(await getRefusalReason(joinHousehold(await seedAccount(), 'Tess'))).toBe('unknown-code');
   });
 
   it('refuses a member who is not the owner', async () => {
@@ -133,30 +138,32 @@ describe('leaveHousehold', () => {
   ] as const)('with %s leaves past entries with isPrivate %s', async (pastEntries, isPrivate) => {
     const household = await seedHousehold();
     await shareEntry(household, household.member);
-    await leave(household, household.member, pastEntries);
+    await leaveHousehold(household, household.member, pastEntries);
     expect(await readUserCollection(household.member.uid, 'entries')).toMatchObject([
       { isPrivate },
     ]);
   });
 
-  it('passes the owner’s role to the longest-standing member', async () => {
+  it('passes the owner’s role to the member who joined first', async () => {
     const household = await seedHousehold();
-    await household.join(await seedAccount(), 'Tess');
-    await leave(household, household.owner, 'withdraw');
+    await household.joinHousehold(await seedAccount(), 'Tess');
+    await leaveHousehold(household, household.owner, 'withdraw');
     expect(await readRoles(household)).toEqual({ Marco: 'owner', Tess: 'member' });
   });
 
-  it('dissolves the household when the last member leaves', async () => {
+  it('deletes the household when the last member leaves', async () => {
     const household = await seedHousehold();
-    await leave(household, household.member, 'keep');
-    await leave(household, household.owner, 'keep');
+    await leaveHousehold(household, household.member, 'keep');
+    await leaveHousehold(household, household.owner, 'keep');
     expect((await household.reference.get()).exists).toBe(false);
     expect(await readRoles(household)).toEqual({});
   });
 
   it('succeeds when retried', async () => {
     const household = await seedHousehold();
-    await leave(household, household.member, 'withdraw');
-    expect(await getRefusalReason(leave(household, household.member, 'withdraw'))).toBeNull();
+    await leaveHousehold(household, household.member, 'withdraw');
+    expect(
+      await getRefusalReason(leaveHousehold(household, household.member, 'withdraw')),
+    ).toBeNull();
   });
 });

@@ -18,17 +18,28 @@ function completeOnboarding(user, changes = {}) {
   return backend.call(user, completeOnboardingContract, { ...CHOICES, ...changes });
 }
 
+async function seedUserAtRateLimit() {
+  const user = await seedUser();
+  for (let index = 0; index < 20; index += 1) await completeOnboarding(user);
+  return user;
+}
+
 describe('completeOnboarding', () => {
-  it('stores the settings in a free profile', async () => {
+  it('stores the settings in the profile', async () => {
     const user = await seedUser();
-    await completeOnboarding(user, { isPremium: true });
+    await completeOnboarding(user);
     expect(await readUserProfile(user.uid)).toMatchObject({
       defaultCurrency: 'EUR',
       reminderTime: '20:30',
       isAiEnabled: false,
       isLockEnabled: true,
-      isPremium: false,
     });
+  });
+
+  it('ignores isPremium in the request', async () => {
+    const user = await seedUser();
+    await completeOnboarding(user, { isPremium: true });
+    expect(await readUserProfile(user.uid)).toMatchObject({ isPremium: false });
   });
 
   it('creates the active pet at stage 0', async () => {
@@ -74,10 +85,13 @@ describe('completeOnboarding', () => {
     expect(await getRefusalReason(completeOnboarding(user))).toBe('unauthenticated');
   });
 
-  it('refuses the twenty-first call until the window has passed', async () => {
-    const user = await seedUser();
-    for (let index = 0; index < 20; index += 1) await completeOnboarding(user);
+  it('refuses the twenty-first call within the window', async () => {
+    const user = await seedUserAtRateLimit();
     expect(await getRefusalReason(completeOnboarding(user))).toBe('rate-limited');
+  });
+
+  it('accepts a call once the window has passed', async () => {
+    const user = await seedUserAtRateLimit();
     backend.advanceTime(600);
     expect(await getRefusalReason(completeOnboarding(user))).toBeNull();
   });

@@ -4,6 +4,7 @@ import {
   createStandardPetContract,
 } from '@tallypaw/domain/pet/pet-contracts';
 
+import { PREMIUM_PROFILE } from '../support/build-documents';
 import {
   adminFirestore,
   readUserCollection,
@@ -12,7 +13,6 @@ import {
 } from '../support/emulators';
 import { createTestBackend, getRefusalReason } from '../support/test-backend';
 
-const PREMIUM = { isPremium: true, premiumUntil: Date.now() + 86_400_000 };
 const NEW_PET = { petId: 'second', name: 'Yuzu', personality: 'strict' } as const;
 const PALETTE = { main: '#BE9BF5', dark: '#9468DD', light: '#F9F3FF', accent: '#35A7C2' };
 
@@ -79,7 +79,7 @@ describe('createStandardPet', () => {
 
 describe('createCustomPet', () => {
   it('creates a pet in its colours at the start of the base form’s stage', async () => {
-    const user = await seedAccount({ profile: PREMIUM });
+    const user = await seedAccount({ profile: PREMIUM_PROFILE });
     await createCustomPet(user);
     expect(await readNewPet(user)).toMatchObject({
       formId: 'b1',
@@ -91,29 +91,31 @@ describe('createCustomPet', () => {
   });
 
   it('accepts a collected form above stage 1', async () => {
-    const user = await seedAccount({ profile: { ...PREMIUM, collectedForms: { a3: 1 } } });
+    const user = await seedAccount({ profile: { ...PREMIUM_PROFILE, collectedForms: { a3: 1 } } });
     expect(await createCustomPet(user, { formId: 'a3' })).toMatchObject({ formId: 'a3' });
   });
 
   it('keeps the unlock date of a collected form', async () => {
-    const user = await seedAccount({ profile: { ...PREMIUM, collectedForms: { b1: 1 } } });
+    const user = await seedAccount({ profile: { ...PREMIUM_PROFILE, collectedForms: { b1: 1 } } });
     await createCustomPet(user);
     expect((await readUserProfile(user.uid)).collectedForms).toEqual({ b1: 1 });
   });
 
   it('refuses an uncollected form above stage 1', async () => {
-    const user = await seedAccount({ profile: PREMIUM });
+    const user = await seedAccount({ profile: PREMIUM_PROFILE });
     expect(await getRefusalReason(createCustomPet(user, { formId: 'a3' }))).toBe('form-locked');
   });
 
   it('refuses a fusion form as the base', async () => {
-    const user = await seedAccount({ profile: { ...PREMIUM, collectedForms: { 'fusion-ab': 1 } } });
+    const user = await seedAccount({
+      profile: { ...PREMIUM_PROFILE, collectedForms: { 'fusion-ab': 1 } },
+    });
     const call = createCustomPet(user, { formId: 'fusion-ab' });
     expect(await getRefusalReason(call)).toBe('invalid-request');
   });
 
   it('refuses a colour that is not a hex value', async () => {
-    const user = await seedAccount({ profile: PREMIUM });
+    const user = await seedAccount({ profile: PREMIUM_PROFILE });
     const call = createCustomPet(user, { palette: { ...PALETTE, main: 'purple' } });
     expect(await getRefusalReason(call)).toBe('invalid-request');
   });
@@ -134,7 +136,7 @@ describe('createCustomPet', () => {
       ...pet,
       id: `pet-${index}`,
     }));
-    const user = await seedAccount({ profile: PREMIUM, pets });
+    const user = await seedAccount({ profile: PREMIUM_PROFILE, pets });
     expect(await getRefusalReason(createCustomPet(user))).toBe('too-many-pets');
   });
 });

@@ -1,14 +1,13 @@
 import { fusePetsContract, previewFusionContract } from '@tallypaw/domain/pet/pet-contracts';
 
+import { PREMIUM_PROFILE } from '../support/build-documents';
 import { readUserCollection, readUserProfile, seedAccount } from '../support/emulators';
 import { createTestBackend, getRefusalReason } from '../support/test-backend';
-
-const PREMIUM = { isPremium: true, premiumUntil: Date.now() + 86_400_000 };
 
 const backend = createTestBackend();
 
 function seedOwner(seed = {}) {
-  return seedAccount({ profile: PREMIUM, pet: { formId: 'c2' }, ...seed });
+  return seedAccount({ profile: PREMIUM_PROFILE, pet: { formId: 'c2' }, ...seed });
 }
 
 function seedPartner(formId = 'a1') {

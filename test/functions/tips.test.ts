@@ -33,24 +33,26 @@ function buildCafeVisits(overrides = {}) {
   );
 }
 
-function seedRegular(seed = {}) {
+function seedUserWithCafeVisits(seed = {}) {
   return seedAccount({ entries: buildCafeVisits(), ...seed });
 }
 
-function refresh(user, changes = {}) {
+function generateTips(user, changes = {}) {
   const request = { requestId: randomUUID(), today: TODAY, locale: 'en-US', ...changes };
   return backend.call(user, generateTipsContract, request);
 }
 
-async function seedExhaustedUser(seed = {}) {
-  const user = await seedRegular(seed);
-  for (let index = 0; index < 3; index += 1) await refresh(user);
+async function seedUserWithExhaustedQuota(seed = {}) {
+  const user = await seedUserWithCafeVisits(seed);
+  for (let index = 0; index < 3; index += 1) await generateTips(user);
   return user;
 }
 
 describe('generateTips', () => {
   it("gives evidence, a saving and advice in the pet's voice", async () => {
-    const { tips } = await refresh(await seedRegular({ pet: { personality: 'strict' } }));
+    const { tips } = await generateTips(
+      await seedUserWithCafeVisits({ pet: { personality: 'strict' } }),
+    );
 
     expect(tips).toMatchObject([
       {
@@ -62,11 +64,11 @@ describe('generateTips', () => {
   });
 
   it('refuses with too little data', async () => {
-    expect(await getRefusalReason(refresh(await seedAccount()))).toBe('too-little-data');
+    expect(await getRefusalReason(generateTips(await seedAccount()))).toBe('too-little-data');
   });
 
   it('sends nothing to the AI service when the user turned it off', async () => {
-    await refresh(await seedRegular({ profile: { isAiEnabled: false } }));
+    await generateTips(await seedUserWithCafeVisits({ profile: { isAiEnabled: false } }));
 
     expect(reword).not.toHaveBeenCalled();
   });
@@ -86,19 +88,21 @@ describe('generateTips', () => {
       await Promise.all(visits.map((entry) => entries.doc(entry.id).set(entry)));
     }
 
-    expect((await refresh(member)).tips).toMatchObject([{ title: 'Blue Café is a regular' }]);
+    expect((await generateTips(member)).tips).toMatchObject([{ title: 'Blue Café is a regular' }]);
   });
 });
 
 describe('the tips quota', () => {
   it("refuses a free user's fourth refresh of the day", async () => {
-    expect(await getRefusalReason(refresh(await seedExhaustedUser()))).toBe('premium-required');
+    expect(await getRefusalReason(generateTips(await seedUserWithExhaustedQuota()))).toBe(
+      'premium-required',
+    );
   });
 
   it('grants exactly three of five concurrent refreshes', async () => {
-    const user = await seedRegular();
+    const user = await seedUserWithCafeVisits();
     const reasons = await Promise.all(
-      Array.from({ length: 5 }, () => getRefusalReason(refresh(user))),
+      Array.from({ length: 5 }, () => getRefusalReason(generateTips(user))),
     );
 
     expect(reasons.filter((reason) => reason === null)).toHaveLength(3);
@@ -107,49 +111,51 @@ describe('the tips quota', () => {
   it('does not limit a Premium user', async () => {
     const profile = { isPremium: true, premiumUntil: NOW.getTime() + 1000 };
 
-    expect((await refresh(await seedExhaustedUser({ profile }))).remainingRefreshCount).toBeNull();
+    expect(
+      (await generateTips(await seedUserWithExhaustedQuota({ profile }))).remainingRefreshCount,
+    ).toBeNull();
   });
 
-  it('starts again on the next day', async () => {
-    const user = await seedExhaustedUser();
+  it('resets on the next day', async () => {
+    const user = await seedUserWithExhaustedQuota();
     backend.advanceTime(86_400);
 
-    expect((await refresh(user, { today: '2026-03-22' })).remainingRefreshCount).toBe(2);
+    expect((await generateTips(user, { today: '2026-03-22' })).remainingRefreshCount).toBe(2);
   });
 
   it("is not reset by moving the phone's date back", async () => {
-    const call = refresh(await seedExhaustedUser(), { today: '2026-03-20' });
+    const call = generateTips(await seedUserWithExhaustedQuota(), { today: '2026-03-20' });
 
     expect(await getRefusalReason(call)).toBe('premium-required');
   });
 
   it('refuses a date that no time zone has', async () => {
-    const call = refresh(await seedRegular(), { today: '2026-03-23' });
+    const call = generateTips(await seedUserWithCafeVisits(), { today: '2026-03-23' });
 
     expect(await getRefusalReason(call)).toBe('wrong-date');
   });
 
-  it('charges nothing for a call that fails', async () => {
-    const user = await seedRegular();
+  it('does not count a call that fails', async () => {
+    const user = await seedUserWithCafeVisits();
     reword.mockRejectedValueOnce(new Error('simulated crash'));
-    await expect(refresh(user)).rejects.toThrow();
+    await expect(generateTips(user)).rejects.toThrow();
 
-    expect((await refresh(user)).remainingRefreshCount).toBe(2);
+    expect((await generateTips(user)).remainingRefreshCount).toBe(2);
   });
 
-  it('charges a retried request once', async () => {
-    const user = await seedRegular();
-    await refresh(user, { requestId: 'retried' });
+  it('counts a retried request once', async () => {
+    const user = await seedUserWithCafeVisits();
+    await generateTips(user, { requestId: 'retried' });
 
-    expect((await refresh(user, { requestId: 'retried' })).remainingRefreshCount).toBe(2);
+    expect((await generateTips(user, { requestId: 'retried' })).remainingRefreshCount).toBe(2);
   });
 
   it.each([
     ['overwritten', (reference, uid) => setDoc(reference, { ownerId: uid, refreshCount: 0 })],
     ['deleted', (reference) => deleteDoc(reference)],
   ])('cannot be %s by its own user', async (_action, write) => {
-    const user = await seedRegular();
-    await refresh(user);
+    const user = await seedUserWithCafeVisits();
+    await generateTips(user);
     const reference = doc(connectAs(user.uid), `users/${user.uid}/quotas/tips`);
 
     await expect(write(reference, user.uid)).rejects.toMatchObject({ code: 'permission-denied' });

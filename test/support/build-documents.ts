@@ -4,6 +4,7 @@ import { compareEntries, type Entry } from '@tallypaw/domain/documents/entry';
 import type { RecurringRule } from '@tallypaw/domain/documents/recurring-rule';
 import type { ConversionTarget } from '@tallypaw/domain/money/conversion';
 import type { EntriesByMonth } from '@tallypaw/domain/spending/ledger';
+import { millisecondsInDay } from 'date-fns/constants';
 
 let documentCount = 0;
 
@@ -85,3 +86,6 @@ export function buildEntriesByMonth(entries: readonly Entry[]): EntriesByMonth {
 }
 
 export const USD_TARGET: ConversionTarget = { defaultCurrency: 'USD', conversionRates: {} };
+
+/** The profile fields of a user whose Premium lasts one more day. */
+export const PREMIUM_PROFILE = { isPremium: true, premiumUntil: Date.now() + millisecondsInDay };

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const PRESSABLE_ROLE = /^(button|tab|radio|checkbox|link|menuitem)$/;
 
-/** Storage and sync update the screen in their own time, so React must not warn about that. */
+/** Storage and sync update the screen asynchronously, so React must not warn about that. */
 export function allowUpdatesOutsideAct() {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 }

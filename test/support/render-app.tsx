@@ -18,7 +18,7 @@ import { createEmulatorClients } from '../../dev/mobile/emulator-clients';
 import { createStandIns, type StandIns } from '../../dev/mobile/stand-ins/create-stand-ins';
 import { createSecureStorageStandIn } from '../../dev/mobile/stand-ins/secure-storage';
 import { createSignInToken, type SeededUser } from '../../dev/scripts/seed/seed-account';
-import { openEmulatorLink } from './emulator-link';
+import { startEmulatorProxy } from './emulator-proxy';
 import { allowUpdatesOutsideAct } from './interactions';
 
 // The SDK logs each lost connection, which these tests cause on purpose.
@@ -50,13 +50,13 @@ class TestApp {
 
   constructor(
     private readonly standIns: StandIns,
-    private readonly link: Awaited<ReturnType<typeof openEmulatorLink>>,
+    private readonly proxy: Awaited<ReturnType<typeof startEmulatorProxy>>,
   ) {}
 
   async start(user?: SeededUser) {
     this.clients = createEmulatorClients({
       host: LOOPBACK_HOST,
-      ports: this.link.ports,
+      ports: this.proxy.ports,
       appName: this.appName,
       persistence: getReactNativePersistence(this.secureStorage),
     });
@@ -76,9 +76,9 @@ class TestApp {
     await this.start();
   }
 
-  /** Cuts or restores the connection, and tells the app. */
+  /** Closes or restores the connections, and notifies the app. */
   setOnline(isOnline: boolean) {
-    this.link.setConnected(isOnline);
+    this.proxy.setConnected(isOnline);
     act(() => this.standIns.connectivity.setOnline(isOnline));
   }
 
@@ -89,7 +89,7 @@ class TestApp {
   async close() {
     openApps.delete(this);
     await this.stop();
-    this.link.close();
+    this.proxy.close();
   }
 
   private async stop() {
@@ -101,7 +101,7 @@ class TestApp {
 /** Renders the app and resolves when its first screen shows. `screen` queries the latest app. */
 export async function renderApp({ user, time, standIns = createStandIns() }: AppOptions = {}) {
   if (time) standIns.clock.setTime(time);
-  const app = new TestApp(standIns, await openEmulatorLink());
+  const app = new TestApp(standIns, await startEmulatorProxy());
   openApps.add(app);
   await app.start(user);
   return app;

@@ -16,12 +16,12 @@ export async function seedHousehold() {
   const reference = adminFirestore.doc(`households/${householdId}`);
   const joinCode: string = (await reference.get()).get('joinCode');
 
-  async function join(user: typeof owner, displayName: string, code = joinCode) {
+  async function joinHousehold(user: typeof owner, displayName: string, code = joinCode) {
     backend.advanceTime(1);
     const joinRequest = { joinCode: code, displayName, isSharedByDefault: true };
     return backend.call(user, joinHouseholdContract, joinRequest);
   }
 
-  await join(member, 'Marco');
-  return { backend, owner, member, householdId, reference, joinCode, join };
+  await joinHousehold(member, 'Marco');
+  return { backend, owner, member, householdId, reference, joinCode, joinHousehold };
 }

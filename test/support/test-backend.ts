@@ -11,8 +11,8 @@ import { runFunction, type Caller } from '../../dev/scripts/seed/run-function';
 import './emulators';
 
 /**
- * Creates the real functions in this process, on the Auth and Firestore emulators, with a clock
- * that stands still and a mailer that records. Each backend calls from its own client address.
+ * Creates the real functions in this process, on the Auth and Firestore emulators, with a fixed
+ * clock and a recording mailer. Each backend calls from its own client address.
  */
 export function createTestBackend(overrides: Partial<FunctionDependencies> = {}) {
   let now = new Date();

@@ -15,7 +15,7 @@ export class BillingStandIn implements Billing {
   constructor(private readonly createId: () => string) {}
 
   async getOffer(): Promise<PremiumOffer> {
-    if (this.isUnreachable) throw new Error('the store is unreachable on request');
+    if (this.isUnreachable) throw new Error('getOffer rejected: isUnreachable is true');
     return { price: '$2.99', periodUnit: 'month', periodCount: 1 };
   }
 

@@ -21,7 +21,7 @@ export function createFileExporterStandIn(
   async function shareFile(file: SharedFile): Promise<void> {
     if (shouldFail) {
       shouldFail = false;
-      throw new Error(`Simulated failure while sharing ${file.fileName}`);
+      throw new Error(`sharing ${file.fileName} rejected after failNextShare()`);
     }
     sharedFiles.push(file);
     onShare?.(file);

@@ -14,7 +14,7 @@ export interface IdentityProvidersStandIn extends IdentityProviders {
 export function createIdentityProvidersStandIn(): IdentityProvidersStandIn {
   async function requestIdToken(): Promise<string | null> {
     const { email, outcome } = standIn;
-    if (outcome === 'failed') throw new Error('The identity provider stand-in is set to fail');
+    if (outcome === 'failed') throw new Error("requestIdToken rejected: outcome is 'failed'");
     if (outcome === 'cancelled') return null;
     return JSON.stringify({ sub: email, email, email_verified: true });
   }

@@ -9,7 +9,7 @@ import { openPhonePage, type Viewport } from './browser';
 import type { Scene } from './scene';
 
 /** Time for a transition to end and for the page to repaint. */
-const SETTLE_MS = 450;
+const TRANSITION_DELAY_MS = 450;
 
 export interface CaptureRun {
   browser: Browser;
@@ -37,7 +37,7 @@ export async function captureScene(run: CaptureRun, scene: Scene): Promise<Captu
 
   async function saveImage(suffix: string): Promise<void> {
     const imagePath = path.join(run.outputDirectory, `${scene.name}-${suffix}.png`);
-    await page.waitForTimeout(SETTLE_MS);
+    await page.waitForTimeout(TRANSITION_DELAY_MS);
     await page.screenshot({ path: imagePath });
     imagePaths.push(imagePath);
   }

@@ -72,13 +72,13 @@ export function createHistorySeed(): AccountSeed {
     entries: [
       coffee,
       ...createHabitEntries({ start: firstDate, end: today }, 1),
-      ...createNotableEntries(today),
+      ...createEdgeCaseEntries(today),
       ...rules.flatMap((rule) => createRuleEntries(rule, today)),
     ],
   };
 }
 
-/** Returns everyday purchases from `start` to `end`. The same arguments give the same entries. */
+/** Returns the purchases of `HABITS` from `start` to `end`. The same arguments give the same entries. */
 export function createHabitEntries(
   { start, end }: { start: IsoDate; end: IsoDate },
   randomSeed: number,
@@ -118,7 +118,7 @@ export function createSeedBudget(month: string): Budget {
 }
 
 /** Returns the foreign purchases, one entry with items and one refund. */
-function createNotableEntries(today: IsoDate): Entry[] {
+function createEdgeCaseEntries(today: IsoDate): Entry[] {
   return [
     ...FOREIGN_PURCHASES.map(({ daysAgo, ...purchase }, index) =>
       createSeedEntry({ ...purchase, id: `foreign-${index}`, date: shiftDate(today, -daysAgo) }),

@@ -35,8 +35,9 @@ export async function seedHouseholdOf(owner: SeededAccount): Promise<void> {
     isSharedByDefault: true,
   });
   const { householdId } = await readProfile(firestore, owner.uid);
-  if (householdId === null)
-    throw new Error(`createHousehold left ${owner.uid} without a household`);
+  if (householdId === null) {
+    throw new Error(`householdId of ${owner.uid} is null after createHousehold`);
+  }
   const household = await getHouseholdReference(firestore, householdId).get();
   await runFunction(functions, { user: partner }, joinHouseholdContract, {
     joinCode: household.get('joinCode'),
@@ -45,7 +46,7 @@ export async function seedHouseholdOf(owner: SeededAccount): Promise<void> {
   });
 
   const range = getTrailingRange(formatIsoDate(new Date()), SHARED_DAY_COUNT);
-  const share = (entry: Entry): Entry =>
+  const shareEntry = (entry: Entry): Entry =>
     SHARED_CATEGORY_IDS.includes(entry.categoryId) ? { ...entry, householdId } : entry;
   const month = getMonthOf(range.start);
   const budget = {
@@ -57,8 +58,8 @@ export async function seedHouseholdOf(owner: SeededAccount): Promise<void> {
   };
   // Random seed 1 repeats the owner's own latest entries, which this replaces with shared ones.
   await seedDocuments(owner, {
-    entries: createHabitEntries(range, 1).map(share),
+    entries: createHabitEntries(range, 1).map(shareEntry),
     budgets: [budget],
   });
-  await seedDocuments(partner, { entries: createHabitEntries(range, 2).map(share) });
+  await seedDocuments(partner, { entries: createHabitEntries(range, 2).map(shareEntry) });
 }

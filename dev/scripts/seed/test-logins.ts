@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getAuth } from 'firebase-admin/auth';
 
 import { getEmulatorAdminApp } from './emulator-admin';
@@ -5,15 +6,13 @@ import { createHistorySeed } from './history';
 import { seedHouseholdOf } from './household';
 import { seedAccount, type AccountSeed, type SeededAccount } from './seed-account';
 
-const YEAR_MS = 365 * 24 * 3_600_000;
-
 export type TestLoginName = 'fresh' | 'history' | 'premium' | 'household';
 
 interface TestLogin {
   description: string;
   createSeed(): AccountSeed;
-  /** Adds what needs the account to exist. */
-  complete?(account: SeededAccount): Promise<void>;
+  /** Seeds the data that requires an existing account. */
+  seedDependentData?(account: SeededAccount): Promise<void>;
 }
 
 export const TEST_LOGINS: Record<TestLoginName, TestLogin> = {
@@ -23,13 +22,13 @@ export const TEST_LOGINS: Record<TestLoginName, TestLogin> = {
     description: 'the same history, with Premium',
     createSeed: () =>
       mergeSeeds(createHistorySeed(), {
-        profile: { isPremium: true, premiumUntil: Date.now() + YEAR_MS },
+        profile: { isPremium: true, premiumUntil: Date.now() + 365 * millisecondsInDay },
       }),
   },
   household: {
     description: 'the same history; owns a household with partner-of-household@tallypaw.test',
     createSeed: createHistorySeed,
-    complete: seedHouseholdOf,
+    seedDependentData: seedHouseholdOf,
   },
 };
 
@@ -42,9 +41,9 @@ export async function seedTestLoginCopy(
   name: TestLoginName,
   changes: AccountSeed = {},
 ): Promise<SeededAccount> {
-  const { createSeed, complete } = TEST_LOGINS[name];
+  const { createSeed, seedDependentData } = TEST_LOGINS[name];
   const account = await seedAccount(mergeSeeds(createSeed(), changes));
-  await complete?.(account);
+  await seedDependentData?.(account);
   return account;
 }
 

@@ -4,15 +4,15 @@ import net from 'node:net';
 import { LOOPBACK_HOST, PORTS } from '../../dev/local-stack';
 
 /**
- * Relays one app's connections to the emulators, so that a test can cut them as airplane mode does.
+ * Proxies one app's connections to the emulators, so that a test can close them to go offline.
  * Firestore's own `disableNetwork` does not stop transactions.
  */
-export async function openEmulatorLink() {
+export async function startEmulatorProxy() {
   const sockets = new Set<net.Socket>();
   const servers: net.Server[] = [];
   let isConnected = true;
 
-  function relay(client: net.Socket, targetPort: number) {
+  function forwardSocket(client: net.Socket, targetPort: number) {
     if (!isConnected) return void client.destroy();
     const emulator = net.connect(targetPort, LOOPBACK_HOST);
     for (const [source, destination] of [
@@ -26,8 +26,8 @@ export async function openEmulatorLink() {
     }
   }
 
-  async function listenFor(targetPort: number) {
-    const server = net.createServer((client) => relay(client, targetPort));
+  async function startPortProxy(targetPort: number) {
+    const server = net.createServer((client) => forwardSocket(client, targetPort));
     servers.push(server);
     await once(server.listen(0, LOOPBACK_HOST), 'listening');
     return (server.address() as net.AddressInfo).port;
@@ -40,9 +40,9 @@ export async function openEmulatorLink() {
 
   return {
     ports: {
-      auth: await listenFor(PORTS.auth),
-      firestore: await listenFor(PORTS.firestore),
-      functions: await listenFor(PORTS.functions),
+      auth: await startPortProxy(PORTS.auth),
+      firestore: await startPortProxy(PORTS.firestore),
+      functions: await startPortProxy(PORTS.functions),
     },
     setConnected,
     close() {
