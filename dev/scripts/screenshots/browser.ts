@@ -32,7 +32,7 @@ const PHONE_STYLE = `
   @font-face { font-family: 'Segoe UI'; font-weight: 500; src: local('Inter Medium') }
   @font-face { font-family: 'Segoe UI'; font-weight: 600; src: local('Inter SemiBold') }
   @font-face { font-family: 'Segoe UI'; font-weight: 700 900; src: local('Inter Bold') }
-  [style*='system-ui'] { font-family: 'Segoe UI', system-ui !important }
+  [style*='system-ui'] { font-family: 'Segoe UI', system-ui !important; overflow: visible }
   * { outline: none !important }`;
 
 export interface Viewport {

@@ -43,6 +43,11 @@ export function BudgetSummary({
         <View style={styles.details}>
           <AppText variant="secondary">{detail}</AppText>
           {highlight && (
+            <AppText aria-hidden variant="secondary">
+              ·
+            </AppText>
+          )}
+          {highlight && (
             <AppText variant="secondary" weight="semibold" color={highlight.color}>
               {highlight.text}
             </AppText>
@@ -59,5 +64,5 @@ export function BudgetSummary({
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   figures: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

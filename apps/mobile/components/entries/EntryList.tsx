@@ -61,11 +61,16 @@ export function EntryList({
     return parts.filter(Boolean).join(' · ');
   }
 
+  /** A net refund takes the plus sign of the refund rows under it. */
+  function formatDayTotal(totalMinor: number): string {
+    const sign = totalMinor < 0 ? '+' : '';
+    return `${sign}${formatMoney(Math.abs(totalMinor), profile.defaultCurrency)}`;
+  }
+
   function renderRow({ item: row }: { item: EntryListRow }): ReactElement {
     if (row.type === 'day') {
       const { date, totalMinor } = row.day;
-      const total =
-        totalMinor === null ? undefined : formatMoney(totalMinor, profile.defaultCurrency);
+      const total = totalMinor === null ? undefined : formatDayTotal(totalMinor);
       return (
         <View style={styles.dayHeader}>
           <SectionHeader title={formatDay(date, today)} detail={total} />
@@ -109,6 +114,6 @@ export function EntryList({
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
   content: { paddingHorizontal: spacing.lg, paddingBottom: sizes.floatingClearance },
-  header: { gap: spacing.md, paddingTop: spacing.xs },
-  dayHeader: { paddingTop: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.sm },
+  dayHeader: { paddingTop: spacing.sm },
 });

@@ -77,11 +77,12 @@ export function FilterSheet({
         ))}
       </ChipGroup>
       <ChipGroup title={t('filter.categories')}>
-        {categories.map(({ id, name, icon }) => (
+        {categories.map(({ id, name, icon, color }) => (
           <Chip
             key={id}
             label={name}
             icon={getCategoryIconName(icon)}
+            iconColor={color}
             isSelected={categoryIds.includes(id)}
             onPress={() => setFilter({ ...filter, categoryIds: toggleValue(categoryIds, id) })}
           />

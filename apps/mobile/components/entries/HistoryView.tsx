@@ -2,6 +2,7 @@ import { getMonthOf } from '@tallypaw/domain/calendar/dates';
 import { sumByOwner } from '@tallypaw/domain/entries/search-entries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MemberTotals } from '@/components/reports/MemberTotals';
 import { SyncIndicator } from '@/components/sync/SyncIndicator';
@@ -15,6 +16,9 @@ import { EntryList } from './EntryList';
 import { ListingNotices } from './ListingNotices';
 import { ListingSummary } from './ListingSummary';
 
+/** A list footer does not stretch, so the empty state takes this share of the window. */
+const EMPTY_STATE_HEIGHT_RATIO = 0.58;
+
 interface HistoryViewProps {
   criteria: EntryCriteria;
   onClearSearch: () => void;
@@ -23,6 +27,7 @@ interface HistoryViewProps {
 export function HistoryView({ criteria, onClearSearch }: HistoryViewProps): ReactElement {
   const { t } = useTranslation('entries');
   const { formatMonthName } = useDateFormat();
+  const { height: windowHeight } = useWindowDimensions();
   const history = useEntryHistory(criteria);
   const { result, rows, status, hasEarlierMonths } = history;
   const isSearchResult = result !== null && isSearching(result.criteria);
@@ -50,7 +55,9 @@ export function HistoryView({ criteria, onClearSearch }: HistoryViewProps): Reac
         action={{ label: t('noResults.action'), onPress: onClearSearch }}
       />
     ) : (
-      <EmptyState title={t('empty.title')} message={t(`empty.${criteria.scope}`)} />
+      <View style={{ minHeight: windowHeight * EMPTY_STATE_HEIGHT_RATIO }}>
+        <EmptyState title={t('empty.title')} message={t(`empty.${criteria.scope}`)} />
+      </View>
     );
   }
 

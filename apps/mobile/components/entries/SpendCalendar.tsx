@@ -99,7 +99,7 @@ export function SpendCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, paddingTop: spacing.xs },
+  card: { padding: spacing.sm, paddingTop: spacing.md },
   week: { flexDirection: 'row' },
   weekdays: { paddingBottom: spacing.xs },
   column: { flex: 1 },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PetAvatar } from '@/components/pet/PetAvatar';
 import { PetGroupScene } from '@/components/pet/PetGroupScene';
 import { Banner } from '@/components/ui/Banner';
 import { CodeRow } from '@/components/ui/CodeRow';
@@ -13,13 +12,14 @@ import { Tag } from '@/components/ui/Tag';
 import { useHouseholdAgeNotice } from '@/hooks/household/use-household-age';
 import { useHouseholdViewModel } from '@/hooks/household/use-household-view-model';
 import type { HouseholdOverview } from '@/lib/sync/household-cache';
+import { useTheme } from '@/theme/use-theme';
 
 import { DefaultSharingSection } from './DefaultSharingSection';
-
-const AVATAR_SIZE = 44;
+import { MemberAvatar } from './MemberAvatar';
 
 export function HouseholdDetails({ household }: { household: HouseholdOverview }): ReactElement {
   const { t } = useTranslation('household');
+  const { colors } = useTheme();
   const viewModel = useHouseholdViewModel(household);
   const ageNotice = useHouseholdAgeNotice();
   const { uid, members, isOwner, failureMessage } = viewModel;
@@ -37,6 +37,7 @@ export function HouseholdDetails({ household }: { household: HouseholdOverview }
             <IconButton
               variant="plain"
               icon="minusCircle"
+              color={colors.negative}
               label={t('members.remove', { name })}
               onPress={() => viewModel.removeMember(member)}
             />
@@ -44,13 +45,7 @@ export function HouseholdDetails({ household }: { household: HouseholdOverview }
           return (
             <ListRow
               key={userId}
-              leading={
-                <PetAvatar
-                  formId={pet?.formId ?? 'hatchling'}
-                  palette={pet?.palette}
-                  size={AVATAR_SIZE}
-                />
-              }
+              leading={<MemberAvatar userId={userId} />}
               title={userId === uid ? t('members.self', { name }) : name}
               subtitle={pet && t('members.withPet', { name: pet.name })}
               trailing={role === 'owner' ? <Tag label={t('members.owner')} /> : removeButton}

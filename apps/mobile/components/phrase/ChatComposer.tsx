@@ -12,12 +12,17 @@ import type { ChatViewModel } from '@/hooks/phrase/use-chat-view-model';
 import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+/** A longer pet name would not fit the placeholder on a small phone. */
+const MAX_PLACEHOLDER_NAME_LENGTH = 10;
+
 /** The message field, under the currency and sharing choices that apply to what is sent. */
 export function ChatComposer({ viewModel }: { viewModel: ChatViewModel }): ReactElement {
   const { t } = useTranslation('phrase');
   const { colors } = useTheme();
   const { name } = useActivePet();
   const isAmountAsked = viewModel.question?.field === 'amount';
+  const placeholderKey =
+    name.length > MAX_PLACEHOLDER_NAME_LENGTH ? 'chat.shortPlaceholder' : 'chat.placeholder';
 
   return (
     <View>
@@ -32,9 +37,7 @@ export function ChatComposer({ viewModel }: { viewModel: ChatViewModel }): React
       <View style={styles.row}>
         <AppTextInput
           aria-label={t('chat.inputLabel')}
-          placeholder={
-            isAmountAsked ? t('chat.amountPlaceholder') : t('chat.placeholder', { name })
-          }
+          placeholder={isAmountAsked ? t('chat.amountPlaceholder') : t(placeholderKey, { name })}
           maxLength={MAX_PHRASE_LENGTH}
           returnKeyType="send"
           submitBehavior="submit"

@@ -2,6 +2,7 @@ import type { MemberTotal } from '@tallypaw/domain/reports/member-totals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MemberAvatar } from '@/components/household/MemberAvatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useProfile } from '@/hooks/account/use-account';
@@ -34,7 +35,7 @@ export function MemberTotals({ totals, detail }: MemberTotalsProps): ReactElemen
           <ListRow
             key={ownerId}
             {...texts}
-            icon="person"
+            leading={<MemberAvatar userId={ownerId} />}
             valueColor="text"
             accessible
             aria-label={label}

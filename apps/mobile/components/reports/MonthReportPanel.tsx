@@ -53,7 +53,13 @@ export function MonthReportPanel({ scope, selection }: MonthReportPanelProps): R
       </PeriodCard>
       <LedgerFallback status={source.status} onRetry={source.ledger.retry} />
       {hasEntries && <MemberTotals totals={source.getMemberTotals(month)} />}
-      {hasEntries && <CategoryBreakdown report={report} source={source} />}
+      {hasEntries && (
+        <CategoryBreakdown
+          report={report}
+          source={source}
+          title={scope === 'household' ? t('categories') : undefined}
+        />
+      )}
       {report?.entryCount === 0 && report.missingCurrencies.length === 0 && (
         <NoEntriesState message={t('emptyMonth', { month: formatMonthName(month) })} />
       )}

@@ -33,7 +33,7 @@ export function AppSettings(): ReactElement {
     <ListSection title={t('sections.app')}>
       <ListRow
         icon="bell"
-        iconColor={accents.pink}
+        iconColor={accents.orange}
         title={t('reminder')}
         value={reminderTime === null ? t('off') : formatTime(reminderTime)}
         accessory="chevron"

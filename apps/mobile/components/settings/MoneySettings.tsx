@@ -25,14 +25,14 @@ export function MoneySettings(): ReactElement {
       />
       <ListRow
         icon="grid"
-        iconColor={accents.orange}
+        iconColor={accents.pink}
         title={t('categories')}
         value={String(categoryCount)}
         accessory="chevron"
         onPress={() => navigation.navigate('Categories')}
       />
       <ListRow
-        icon="globe"
+        icon="currency"
         iconColor={accents.green}
         title={t('currencies')}
         value={defaultCurrency}

@@ -41,7 +41,7 @@ export function TipsHeader({
         </AppText>
       </View>
       <Button
-        variant="tinted"
+        variant="secondary"
         size="small"
         icon="refresh"
         label={t('refresh')}

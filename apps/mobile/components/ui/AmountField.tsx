@@ -15,13 +15,15 @@ interface AmountFieldProps extends TextFieldProps {
 /** Holds the typed text. Read it with `parseAmount` and the locale's decimal mark. */
 export function AmountField({ currency, ...fieldProps }: AmountFieldProps): ReactElement {
   const { formatAmountInput } = useMoneyFormat();
+  // A placeholder in words, such as "No limit", takes no currency code.
+  const isCurrencyVisible = fieldProps.placeholder === undefined || fieldProps.value !== '';
   return (
     <TextField
       keyboardType={getMinorDigits(currency) === 0 ? 'number-pad' : 'decimal-pad'}
       returnKeyType="done"
       maxLength={MAX_TEXT_LENGTH}
       placeholder={formatAmountInput(0, currency)}
-      trailing={<AppText color="secondaryText">{currency}</AppText>}
+      trailing={isCurrencyVisible && <AppText color="secondaryText">{currency}</AppText>}
       {...fieldProps}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, withOpacity } from '@/theme/tokens';
+import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 import { AppText } from './AppText';
@@ -10,10 +10,10 @@ import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 
 const TONES = {
-  info: { color: 'tint', icon: 'info' },
-  positive: { color: 'positive', icon: 'checkCircle' },
-  warning: { color: 'warning', icon: 'warning' },
-  negative: { color: 'negative', icon: 'error' },
+  info: { color: 'tint', fill: 'tintedFill', icon: 'info' },
+  positive: { color: 'positive', fill: 'positiveFill', icon: 'checkCircle' },
+  warning: { color: 'warning', fill: 'warningFill', icon: 'warning' },
+  negative: { color: 'negative', fill: 'negativeFill', icon: 'error' },
 } as const;
 
 interface BannerProps {
@@ -25,9 +25,9 @@ interface BannerProps {
 }
 
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const color = colors[TONES[tone].color];
-  const backgroundColor = withOpacity(color, isDark ? 0.18 : 0.1);
+  const backgroundColor = colors[TONES[tone].fill];
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={color} />

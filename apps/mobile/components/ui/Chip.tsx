@@ -12,8 +12,10 @@ import { Touchable } from './Touchable';
 interface ChipProps {
   label: string;
   onPress: () => void;
+  /** Omit it for a chip that is an action rather than an option. */
   isSelected?: boolean;
   icon?: IconName;
+  iconColor?: string;
   trailingIcon?: IconName;
   'aria-label'?: string;
 }
@@ -23,11 +25,14 @@ export function Chip({
   onPress,
   isSelected,
   icon,
+  iconColor,
   trailingIcon,
   'aria-label': accessibleLabel = label,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
-  const foreground = isSelected ? 'onPrimary' : 'tint';
+  const restingColor = isSelected === undefined ? 'tint' : 'text';
+  const foreground = isSelected ? 'onPrimary' : restingColor;
+  const leadingColor = isSelected ? undefined : iconColor;
   return (
     <Touchable
       aria-label={accessibleLabel}
@@ -36,7 +41,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.card }]}>
-        {icon && <Icon name={icon} size={16} color={colors[foreground]} />}
+        {icon && <Icon name={icon} size={16} color={leadingColor ?? colors[foreground]} />}
         <AppText
           variant="secondary"
           weight="semibold"

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, Pressable, StyleSheet, View } from 'react-native';
+import {
+  type AccessibilityProps,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { type ColorName, radii, sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
@@ -33,6 +39,8 @@ export interface ListRowProps extends AccessibilityProps {
   children?: ReactNode;
 }
 
+/** Characters at the default text size. A longer amount goes under the labels. */
+const MAX_INLINE_AMOUNT_LENGTH = 12;
 const ROLES = { chevron: 'button', checkbox: 'checkbox', radio: 'radio', check: 'radio' } as const;
 const TONE_COLORS = { destructive: 'negative', action: 'tint' } as const;
 
@@ -55,10 +63,24 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const role = accessory ? ROLES[accessory] : 'button';
   const toneColor = tone && TONE_COLORS[tone];
   const hasTopCorners = position === 'first' || position === 'only';
   const hasBottomCorners = position === 'last' || position === 'only';
+  const isAmount = valueColor !== undefined && accessory !== 'chevron';
+  const isValueStacked = isAmount && (value?.length ?? 0) * fontScale > MAX_INLINE_AMOUNT_LENGTH;
+
+  const valueText = value !== undefined && (
+    <AppText
+      color={valueColor ?? 'secondaryText'}
+      weight={valueColor && 'semibold'}
+      isTabular={isAmount}
+      style={!isValueStacked && styles.inlineValue}
+    >
+      {value}
+    </AppText>
+  );
 
   const content = (
     <View style={[styles.row, isDisabled && styles.disabled]}>
@@ -73,18 +95,9 @@ export function ListRow({
           </AppText>
           {children}
           {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}
+          {isValueStacked && valueText}
         </View>
-        {value !== undefined && (
-          <AppText
-            color={valueColor ?? 'secondaryText'}
-            weight={valueColor && 'semibold'}
-            align="right"
-            isTabular={valueColor !== undefined}
-            style={styles.value}
-          >
-            {value}
-          </AppText>
-        )}
+        {!isValueStacked && valueText}
         {trailing}
         {accessory === 'chevron' && (
           <Icon name="chevronRight" size={18} color={colors.tertiaryText} />
@@ -133,7 +146,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   labels: { flex: 1, paddingVertical: 10 },
-  value: { maxWidth: '62%', paddingVertical: spacing.sm },
+  inlineValue: { maxWidth: '62%', paddingVertical: spacing.sm, textAlign: 'right' },
   disabled: { opacity: 0.4 },
   topCorners: {
     borderTopLeftRadius: radii.card,

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useIsLocked } from '@/hooks/lock/use-is-locked';
@@ -11,10 +11,16 @@ import { ListRow } from './ListRow';
 interface PickerRowProps extends Omit<DatePickerProps, 'onClose'> {
   displayValue: string;
   error?: string;
+  leading?: ReactNode;
 }
 
 /** A row that opens the platform's date or time picker. */
-export function PickerRow({ displayValue, error, ...pickerProps }: PickerRowProps): ReactElement {
+export function PickerRow({
+  displayValue,
+  error,
+  leading,
+  ...pickerProps
+}: PickerRowProps): ReactElement {
   const { datePicker } = useServices();
   const isLocked = useIsLocked();
   const [isOpen, setIsOpen] = useState(false);
@@ -27,6 +33,7 @@ export function PickerRow({ displayValue, error, ...pickerProps }: PickerRowProp
   return (
     <View>
       <ListRow
+        leading={leading}
         title={pickerProps.label}
         value={displayValue}
         valueColor={isOpen ? 'tint' : undefined}

@@ -33,6 +33,7 @@ export function ProgressRing({
   const isMotionReduced = useReducedMotion();
   const fillPercent = getFillPercent(progress);
   const percent = Math.max(fillPercent, Math.round(progress * 100) || 0);
+  const isCapped = percent > MAX_DISPLAYED_PERCENT;
   return (
     <View
       accessible
@@ -55,8 +56,13 @@ export function ProgressRing({
       >
         {() =>
           children ?? (
-            <AppText variant="callout" weight="semibold" maxFontSizeMultiplier={1.1}>
-              {percent > MAX_DISPLAYED_PERCENT
+            <AppText
+              variant={isCapped ? 'caption' : 'callout'}
+              color="text"
+              weight="semibold"
+              maxFontSizeMultiplier={1.1}
+            >
+              {isCapped
                 ? t('percentAbove', { percent: MAX_DISPLAYED_PERCENT })
                 : t('percent', { percent })}
             </AppText>

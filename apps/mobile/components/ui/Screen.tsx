@@ -10,11 +10,12 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
+import { RowSeparator } from './RowSeparator';
 import { ToastOutlet } from './ToastOutlet';
 
 interface ScreenProps {
@@ -46,6 +47,14 @@ export function Screen({
   const { height: windowHeight } = useWindowDimensions();
   const [screenHeight, setScreenHeight] = useState(windowHeight);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const insets = useSafeAreaInsets();
+
+  const isOverflowing = isScrollable && Math.round(contentHeight) > Math.ceil(viewportHeight);
+  // With nothing pinned below it, the content scrolls under the home indicator.
+  const isEdgeToEdge = isScrollable && !isInTab && !footer && !floating;
+  const bottomInset = isEdgeToEdge ? insets.bottom : 0;
 
   // An iOS modal starts below the top of the window, which KeyboardAvoidingView cannot measure.
   const modalOffset = Platform.OS === 'ios' && !isInTab ? windowHeight - screenHeight : 0;
@@ -58,7 +67,9 @@ export function Screen({
 
   return (
     <SafeAreaView
-      edges={isInTab ? ['top', 'left', 'right'] : ['top', 'left', 'right', 'bottom']}
+      edges={
+        isInTab || isEdgeToEdge ? ['top', 'left', 'right'] : ['top', 'left', 'right', 'bottom']
+      }
       onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
       style={[styles.fill, { backgroundColor: colors.screen }]}
     >
@@ -76,9 +87,12 @@ export function Screen({
               refreshControl={
                 onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />
               }
+              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               contentContainerStyle={[
                 styles.content,
                 styles.scrollContent,
+                { paddingBottom: spacing.lg + bottomInset },
                 Boolean(floating) && styles.floatingClearance,
               ]}
             >
@@ -87,12 +101,17 @@ export function Screen({
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
-          <View style={[styles.overlay, styles[toastEdge]]}>
+          <View style={[styles.overlay, styles[toastEdge], { marginBottom: bottomInset }]}>
             {isInNavigator && <ToastOutlet />}
             {floating}
           </View>
         </View>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <View style={styles.footer}>
+            {isOverflowing && <RowSeparator inset={0} />}
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -101,7 +120,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  scrollContent: { flexGrow: 1 },
   floatingClearance: { paddingBottom: sizes.floatingClearance },
   overlay: {
     position: 'absolute',
@@ -116,7 +135,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: 10,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },
 });

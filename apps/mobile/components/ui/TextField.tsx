@@ -30,7 +30,11 @@ export function TextField({
       <RowSeparator />
       <View style={isMultiline ? styles.column : styles.row}>
         {leading}
-        <AppText aria-hidden style={!isMultiline && styles.label}>
+        <AppText
+          aria-hidden
+          variant={isMultiline ? 'secondary' : 'body'}
+          style={!isMultiline && styles.label}
+        >
           {label}
         </AppText>
         <AppTextInput

@@ -2,7 +2,9 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 
 import { parseTimeOfDay, useDateFormat } from '@/hooks/ui/use-date-format';
+import { accents } from '@/theme/tokens';
 
+import { IconTile } from './IconTile';
 import { PickerRow } from './PickerRow';
 
 interface TimeFieldProps {
@@ -17,6 +19,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
   return (
     <PickerRow
       mode="time"
+      leading={<IconTile icon="clock" color={accents.blue} />}
       label={label}
       displayValue={formatTime(value)}
       value={parseTimeOfDay(value)}

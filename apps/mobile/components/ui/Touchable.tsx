@@ -13,12 +13,14 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** A `Pressable` with the button role and the app's pressed and disabled appearance. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  // A busy control keeps its colour, so that its spinner stays legible.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
     />
   );
 }

@@ -126,7 +126,6 @@ export const ICONS = {
   cloudUpload: { ios: 'icloud.and.arrow.up', android: 'cloud-upload-outline' },
   cloudDone: { ios: 'checkmark.icloud', android: 'cloud-check-outline' },
   currency: { ios: 'dollarsign.circle.fill', android: 'currency-usd' },
-  globe: { ios: 'globe', android: 'web' },
   card: { ios: 'creditcard.fill', android: 'credit-card' },
   refund: { ios: 'arrow.uturn.left.circle.fill', android: 'cash-refund' },
   calculator: { ios: 'plus.forwardslash.minus', android: 'calculator-variant' },

@@ -24,7 +24,7 @@ export function CurrenciesScreen(): ReactElement {
     <Screen titleBar={<TitleBar title={t('title')} leading="back" />}>
       <ListSection footer={t('default.footer')}>
         <ListRow
-          icon="globe"
+          icon="currency"
           iconColor={accents.green}
           title={t('default.label')}
           subtitle={getCurrencyName(defaultCurrency)}

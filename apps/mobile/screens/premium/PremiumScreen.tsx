@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PetGroupScene } from '@/components/pet/PetGroupScene';
 import { PremiumBenefits } from '@/components/premium/PremiumBenefits';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { usePremiumViewModel } from '@/hooks/premium/use-premium-view-model';
@@ -75,24 +74,35 @@ export function PremiumScreen(): ReactElement {
         </AppText>
       )}
       <PremiumBenefits />
-      <ListSection>
+      <View style={styles.links}>
         {!isPremium && (
-          <ListRow
-            tone="action"
-            title={t(pendingAction === 'restore' ? 'restoring' : 'restore')}
+          <Button
+            variant="plain"
+            size="small"
+            label={t(pendingAction === 'restore' ? 'restoring' : 'restore')}
             isDisabled={isBusy}
             onPress={viewModel.restore}
           />
         )}
         {viewModel.paidUntil !== '' && (
-          <ListRow tone="action" title={t('manage')} onPress={viewModel.openManagement} />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('manage')}
+            onPress={viewModel.openManagement}
+          />
         )}
-        <ListRow
-          tone="action"
-          title={t('privacy')}
+        <Button
+          variant="plain"
+          size="small"
+          label={t('privacy')}
           onPress={() => navigation.navigate('Privacy')}
         />
-      </ListSection>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});
