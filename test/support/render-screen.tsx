@@ -17,6 +17,8 @@ import type { AccountSeed } from '../../dev/scripts/seed/seed-account';
 import { createSeededRemote } from '../../dev/scripts/seed/seeded-remote';
 import { allowUpdatesOutsideAct } from './interactions';
 
+const USER = { uid: 'owner', email: 'owner@tallypaw.test', hasAppleId: false };
+
 const Stack = createNativeStackNavigator();
 const sessions: AccountSession[] = [];
 
@@ -57,14 +59,19 @@ interface ScreenOptions {
 export async function renderScreen(element: ReactElement, options: ScreenOptions = {}) {
   const { seed = {}, services = createTestServices(), routes = {} } = options;
   const appServices = { ...services, remote: createSeededRemote(seed ?? {}) };
-  const session = seed && (await AccountSession.open(appServices, 'owner'));
+  const session = seed && (await AccountSession.open(appServices, USER.uid));
   if (session) sessions.push(session);
+  const sessionManager = new SessionManager(appServices);
+  sessionManager.store.setState({
+    user: USER,
+    phase: session ? { status: 'ready', session } : { status: 'onboarding' },
+  });
   const navigation = createNavigationContainerRef();
 
   allowUpdatesOutsideAct();
   render(
     <AppProviders services={appServices}>
-      <SessionManagerContext value={new SessionManager(appServices)}>
+      <SessionManagerContext value={sessionManager}>
         <AccountSessionContext value={session}>
           <NavigationContainer ref={navigation}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
