@@ -95,6 +95,19 @@ describe('a stale edit', () => {
   });
 });
 
+describe('an open budget editor', () => {
+  it('keeps a limit that arrives from another phone before it saves', async () => {
+    const budget = buildBudget({ categoryLimits: { dining: 100, fun: 100 } });
+    const [first, second] = await openOfflinePhones(await seedAccount({ budgets: [budget] }));
+    const stateAtOpening = second.state;
+    await saveBudget(first.session, 'mine', { ...budget, categoryLimits: { dining: 5, fun: 100 } });
+    await syncInOrder(first, second);
+    const editedLimits = { ...budget, categoryLimits: { dining: 100, fun: 7 } };
+    await saveBudget(second.session, 'mine', editedLimits, stateAtOpening);
+    expect(second.state.budgets[0].categoryLimits).toEqual({ dining: 5, fun: 7 });
+  });
+});
+
 describe('a second phone', () => {
   it('does not double an entry that moved through other months', async () => {
     const { first, second, entry } = await openPhonesWithEntry();

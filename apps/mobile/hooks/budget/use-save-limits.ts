@@ -5,6 +5,7 @@ import type { YearMonth } from '@tallypaw/domain/calendar/dates';
 import type { Budget } from '@tallypaw/domain/documents/budget';
 import type { LedgerScope } from '@tallypaw/domain/spending/ledger';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountSession } from '@/hooks/account/use-account';
@@ -34,6 +35,7 @@ export function useSaveLimits(
   const { t } = useTranslation('budget');
   const navigation = useNavigation();
   const session = useAccountSession();
+  const [stateAtOpening] = useState(() => session.getState());
   const confirm = useConfirm();
   const { formatMonth } = useDateFormat();
   const { showToast } = useToast();
@@ -52,7 +54,8 @@ export function useSaveLimits(
   const { mutate, isPending, isError } = useMutation({
     mutationFn: async (limits: Limits) => {
       if (!(await confirmReplacement())) return;
-      await saveBudget(session, scope, { ...limits, month, source });
+      const baseline = source === 'manual' ? stateAtOpening : session.getState();
+      await saveBudget(session, scope, { ...limits, month, source }, baseline);
       allowLeave();
       navigation.goBack();
       showToast({ message: t('editor.saved') });
