@@ -62,7 +62,7 @@ export function BudgetSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   figures: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });

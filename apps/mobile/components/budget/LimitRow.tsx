@@ -14,21 +14,30 @@ interface LimitRowProps {
   category: CategoryLabel;
   status: LimitStatus;
   currency: CurrencyCode;
+  /** Says "left" after the amount, for a row without a column heading. */
+  isAmountLabeled?: boolean;
   onPress?: () => void;
 }
 
 /** A category's remaining amount, red when negative, above its progress bar. */
-export function LimitRow({ category, status, currency, onPress }: LimitRowProps): ReactElement {
+export function LimitRow({
+  category,
+  status,
+  currency,
+  isAmountLabeled = false,
+  onPress,
+}: LimitRowProps): ReactElement {
   const { t } = useTranslation('budget');
   const { formatMoney } = useMoneyFormat();
   const { limitMinor, spentMinor, remainingMinor } = status;
+  const amount = formatMoney(remainingMinor, currency);
   return (
     <CategoryBlockRow
       category={category}
       onPress={onPress}
       trailing={
         <AppText weight="semibold" color={remainingMinor < 0 ? 'negative' : 'text'} isTabular>
-          {formatMoney(remainingMinor, currency)}
+          {isAmountLabeled && remainingMinor >= 0 ? t('amountLeft', { amount }) : amount}
         </AppText>
       }
     >

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useMoneyFormat } from '@/hooks/ui/use-money-format';
-import { radii, withOpacity } from '@/theme/tokens';
+import { radii } from '@/theme/tokens';
 import { useTheme } from '@/theme/use-theme';
 
 const KEY_ROWS = [
@@ -31,7 +31,7 @@ export function Keypad({
   onKeyPress,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation('log');
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const { decimalMark } = useMoneyFormat();
   const keyStyle = [styles.key, { height: keyHeight, backgroundColor: colors.card }];
 
@@ -69,10 +69,7 @@ export function Keypad({
             <Touchable
               aria-label={t(`keypad.${operatorName}`)}
               onPress={() => onKeyPress(operator)}
-              style={[
-                keyStyle,
-                { backgroundColor: withOpacity(colors.tint, isDark ? 0.24 : 0.14) },
-              ]}
+              style={[keyStyle, { backgroundColor: colors.tintedFill }]}
             >
               <AppText variant="title" weight="medium" color="tint" style={styles.glyph}>
                 {operator}

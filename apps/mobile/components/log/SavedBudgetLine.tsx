@@ -31,7 +31,7 @@ export function SavedBudgetLine({
     limit.scope === 'household' ? t('saved.householdLimit', { name: label.name }) : label.name;
   return (
     <ListSection>
-      <LimitRow category={{ ...label, name }} status={limit} currency={currency} />
+      <LimitRow category={{ ...label, name }} status={limit} currency={currency} isAmountLabeled />
     </ListSection>
   );
 }

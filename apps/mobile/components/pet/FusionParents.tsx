@@ -24,7 +24,7 @@ export function FusionParents({ pet, partner }: FusionParentsProps): ReactElemen
   const mood = partner ? 'praise' : 'neutral';
 
   return (
-    <PetScene>
+    <PetScene style={!partner && styles.tallScene}>
       <View style={styles.row}>
         <View style={styles.parent}>
           <AnimatedPet formId={pet.formId} palette={pet.palette} size={PARENT_SIZE} mood={mood} />
@@ -50,6 +50,7 @@ export function FusionParents({ pet, partner }: FusionParentsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  tallScene: { flexGrow: 1, maxHeight: 320 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

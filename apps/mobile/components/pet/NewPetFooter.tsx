@@ -17,7 +17,7 @@ export function NewPetFooter({ errorMessage, ...buttonProps }: NewPetFooterProps
 
   return (
     <>
-      {!isOnline && <Banner tone="warning" icon="offline" message={t('errors.offline')} />}
+      {!isOnline && <Banner icon="offline" message={t('errors.offline')} />}
       {isOnline && errorMessage !== undefined && <Banner tone="negative" message={errorMessage} />}
       <Button {...buttonProps} isDisabled={!isOnline} />
     </>

@@ -9,6 +9,9 @@ import { Button, type ButtonAction } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icon-names';
 
+/** An action with a longer label goes under the message, which it would squeeze. */
+const MAX_INLINE_ACTION_LENGTH = 10;
+
 const TONES = {
   info: { color: 'tint', fill: 'tintedFill', icon: 'info' },
   positive: { color: 'positive', fill: 'positiveFill', icon: 'checkCircle' },
@@ -28,25 +31,35 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
   const { colors } = useTheme();
   const color = colors[TONES[tone].color];
   const backgroundColor = colors[TONES[tone].fill];
+  const isActionStacked = (action?.label.length ?? 0) > MAX_INLINE_ACTION_LENGTH;
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon ?? TONES[tone].icon} size={20} color={color} />
-      <View
-        accessible
-        role={tone === 'negative' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.text}
-      >
-        {title !== undefined && (
-          <AppText variant="callout" weight="semibold">
-            {title}
+      <View style={isActionStacked ? styles.stackedBody : styles.inlineBody}>
+        <View
+          accessible
+          role={tone === 'negative' ? 'alert' : undefined}
+          aria-live="polite"
+          style={isActionStacked ? styles.stackedText : styles.inlineText}
+        >
+          {title !== undefined && (
+            <AppText variant="callout" weight="semibold">
+              {title}
+            </AppText>
+          )}
+          <AppText variant="secondary" color="text">
+            {message}
           </AppText>
+        </View>
+        {action && (
+          <Button
+            {...action}
+            variant="plain"
+            size="small"
+            style={isActionStacked ? styles.stackedAction : styles.inlineAction}
+          />
         )}
-        <AppText variant="secondary" color="text">
-          {message}
-        </AppText>
       </View>
-      {action && <Button {...action} variant="plain" size="small" style={styles.action} />}
     </View>
   );
 }
@@ -59,6 +72,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
   },
-  text: { flex: 1, gap: 2, paddingVertical: spacing.md },
-  action: { maxWidth: '42%', marginRight: -spacing.md },
+  inlineBody: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  inlineText: { flex: 1, gap: 2, paddingVertical: spacing.md },
+  inlineAction: { maxWidth: '48%', marginRight: -spacing.md },
+  stackedBody: { flex: 1 },
+  stackedText: { gap: 2, paddingTop: spacing.md },
+  stackedAction: { alignSelf: 'flex-start', marginLeft: -spacing.md },
 });

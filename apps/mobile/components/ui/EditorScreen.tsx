@@ -10,6 +10,8 @@ interface EditorScreenProps {
   title: string;
   isSaving: boolean;
   hasSaveFailed: boolean;
+  /** Pinned below the form, for a message that must not scroll out of view. */
+  notice?: ReactNode;
   onSave: () => void;
   children: ReactNode;
 }
@@ -19,6 +21,7 @@ export function EditorScreen({
   title,
   isSaving,
   hasSaveFailed,
+  notice,
   onSave,
   children,
 }: EditorScreenProps): ReactElement {
@@ -35,7 +38,7 @@ export function EditorScreen({
   return (
     <Screen
       titleBar={<TitleBar title={title} leading="close" actions={saveButton} />}
-      footer={hasSaveFailed && <Banner tone="negative" message={t('saveFailed')} />}
+      footer={hasSaveFailed ? <Banner tone="negative" message={t('saveFailed')} /> : notice}
     >
       {children}
     </Screen>

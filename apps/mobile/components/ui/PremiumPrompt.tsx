@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '@/theme/use-theme';
 
-import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 
 interface PremiumPromptProps {
@@ -16,15 +15,13 @@ export function PremiumPrompt({ feature }: PremiumPromptProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   return (
-    <Card>
-      <EmptyState
-        mood="praise"
-        icon="premium"
-        iconColor={colors.premium}
-        title={t(`premium.${feature}.title`)}
-        message={t(`premium.${feature}.message`)}
-        action={{ label: t('premium.action'), onPress: () => navigation.navigate('Premium') }}
-      />
-    </Card>
+    <EmptyState
+      mood="praise"
+      icon="premium"
+      iconColor={colors.premium}
+      title={t(`premium.${feature}.title`)}
+      message={t(`premium.${feature}.message`)}
+      action={{ label: t('premium.action'), onPress: () => navigation.navigate('Premium') }}
+    />
   );
 }

@@ -51,7 +51,7 @@ export function Screen({
   const [contentHeight, setContentHeight] = useState(0);
   const insets = useSafeAreaInsets();
 
-  const isOverflowing = isScrollable && Math.round(contentHeight) > Math.ceil(viewportHeight);
+  const isScrollingUnderFooter = !isScrollable || contentHeight - spacing.lg > viewportHeight;
   // With nothing pinned below it, the content scrolls under the home indicator.
   const isEdgeToEdge = isScrollable && !isInTab && !footer && !floating;
   const bottomInset = isEdgeToEdge ? insets.bottom : 0;
@@ -108,7 +108,7 @@ export function Screen({
         </View>
         {Boolean(footer) && (
           <View style={styles.footer}>
-            {isOverflowing && <RowSeparator inset={0} />}
+            {isScrollingUnderFooter && <RowSeparator inset={0} />}
             {footer}
           </View>
         )}

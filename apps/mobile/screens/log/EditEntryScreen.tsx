@@ -1,49 +1,34 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { Entry } from '@tallypaw/domain/documents/entry';
 import { type ReactElement, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DetailedForm } from '@/components/log/DetailedForm';
 import { EntryFormErrorNotice } from '@/components/log/EntryFormErrorNotice';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { EditorScreen } from '@/components/ui/EditorScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBar } from '@/components/ui/TitleBar';
 import { useAccountSession } from '@/hooks/account/use-account';
 import { useEditEntryViewModel } from '@/hooks/log/use-edit-entry-view-model';
 
 function EntryEditor({ entry }: { entry: Entry }): ReactElement {
-  const { t } = useTranslation(['log', 'common']);
+  const { t } = useTranslation('log');
   const { form, isSaving, hasSaveFailed, submitForm, removeEntry } = useEditEntryViewModel(entry);
+  const { isSubmitted, isValid } = useFormState({ control: form.control });
   return (
-    <Screen
-      titleBar={
-        <TitleBar
-          title={t('editTitle')}
-          leading="close"
-          actions={
-            <IconButton
-              icon="check"
-              variant="primary"
-              label={t('common:save')}
-              isLoading={isSaving}
-              onPress={submitForm}
-            />
-          }
-        />
-      }
-      footer={
-        <>
-          <EntryFormErrorNotice control={form.control} />
-          {hasSaveFailed && <Banner tone="negative" message={t('common:saveFailed')} />}
-        </>
-      }
+    <EditorScreen
+      title={t('editTitle')}
+      isSaving={isSaving}
+      hasSaveFailed={hasSaveFailed}
+      notice={isSubmitted && !isValid && <EntryFormErrorNotice control={form.control} />}
+      onSave={submitForm}
     >
       <DetailedForm form={form} />
       <Button variant="destructive" label={t('form.delete')} onPress={removeEntry} />
-    </Screen>
+    </EditorScreen>
   );
 }
 

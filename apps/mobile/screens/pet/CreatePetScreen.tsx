@@ -16,6 +16,8 @@ import { TitleBar } from '@/components/ui/TitleBar';
 import { useCreatePetViewModel } from '@/hooks/pet/use-create-pet-view-model';
 import { spacing } from '@/theme/tokens';
 
+const PREVIEW_SIZE = 108;
+
 export function CreatePetScreen(): ReactElement {
   const { t } = useTranslation('pet');
   const viewModel = useCreatePetViewModel();
@@ -36,10 +38,18 @@ export function CreatePetScreen(): ReactElement {
           {titleBar}
           <PetScene style={styles.preview}>
             <View style={styles.pets}>
-              <AnimatedPet formId={formId} palette={palette} size={136} hopKey={formId} />
+              <View style={styles.pet}>
+                <AnimatedPet
+                  formId={formId}
+                  palette={palette}
+                  size={PREVIEW_SIZE}
+                  hopKey={formId}
+                />
+                <Tag tone="raised" label={t('create.now')} />
+              </View>
               {grownFormId !== null && (
-                <View style={styles.grownPet}>
-                  <PetAvatar formId={grownFormId} palette={palette} size={96} />
+                <View style={styles.pet}>
+                  <PetAvatar formId={grownFormId} palette={palette} size={PREVIEW_SIZE} />
                   <Tag tone="raised" label={t('create.grownUp')} />
                 </View>
               )}
@@ -74,7 +84,7 @@ export function CreatePetScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  preview: { paddingTop: 0, marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  pets: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.lg },
-  grownPet: { alignItems: 'center', paddingBottom: spacing.sm },
+  preview: { paddingTop: spacing.xs, marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  pets: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xl },
+  pet: { alignItems: 'center', paddingBottom: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { NoEntriesState } from '@/components/reports/NoEntriesState';
 import { TipCard } from '@/components/tips/TipCard';
 import { TipsHeader } from '@/components/tips/TipsHeader';
 import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { PremiumPrompt } from '@/components/ui/PremiumPrompt';
@@ -52,7 +53,11 @@ export function TipsScreen(): ReactElement {
           onRefresh={refreshTips}
         />
       )}
-      {viewModel.needsPremium && <PremiumPrompt feature="tipRefresh" />}
+      {viewModel.needsPremium && (
+        <Card>
+          <PremiumPrompt feature="tipRefresh" />
+        </Card>
+      )}
       {report === undefined && renderFirstVisit()}
       {report?.tips.length === 0 && (
         <EmptyState mood="praise" message={t('nothingFound.message')} />

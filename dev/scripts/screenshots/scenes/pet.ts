@@ -23,6 +23,13 @@ const CUSTOM_PET: Pet = {
   createdAt: Date.now(),
 };
 
+const COLLECTED_FORMS = Object.fromEntries(
+  ['hatchling', 'a1', 'a2', 'a3', 'b1', 'b2', 'b3', 'c1', 'c2', 'c3'].map((formId) => [
+    formId,
+    Date.now(),
+  ]),
+);
+
 const GROWN_SEED: AccountSeed = {
   pet: { formId: 'c4', stage: 4, revealedStage: 4, xp: 2640 },
   pets: [CUSTOM_PET],
@@ -137,6 +144,11 @@ const petScenes: Scene[] = [
     prepare: (app) => app.waitForText('Meet Nocturne!'),
   },
   { name: 'picture-book-default', prepare: openRoute('PictureBook') },
+  {
+    name: 'picture-book-collected',
+    seed: { profile: { collectedForms: COLLECTED_FORMS } },
+    prepare: openRoute('PictureBook'),
+  },
   {
     name: 'picture-book-fusions',
     async prepare(app) {

@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
         'Undo',
       );
       await app.press('Undo Coffee');
-      await app.waitForText('Removed');
+      await app.waitForText('Deleted');
     },
   },
   { name: 'chat-asks-amount', prepare: chatOnce('I bought groceries', /How much/) },

@@ -2,6 +2,8 @@ import type { AppDriver } from '../app-driver';
 import type { Scene } from '../scene';
 
 const FIVE_DAYS_MS = 5 * 24 * 3_600_000;
+/** Time for the sortable list to lift, move or drop a row. */
+const DRAG_SETTLE_MS = 500;
 
 async function openSettings(app: AppDriver, ...pressedNames: (string | RegExp)[]): Promise<void> {
   for (const name of ['Settings', ...pressedNames]) await app.press(name);
@@ -24,9 +26,12 @@ export const scenes: Scene[] = [
       await app.navigate('Categories');
       await page.getByTestId('drag-handle-housing').hover();
       await page.mouse.down();
+      await page.waitForTimeout(DRAG_SETTLE_MS);
       const target = await page.getByTestId('drag-handle-groceries').boundingBox();
       await page.mouse.move(target?.x ?? 0, target?.y ?? 0, { steps: 20 });
+      await page.waitForTimeout(DRAG_SETTLE_MS);
       await page.mouse.up();
+      await page.waitForTimeout(DRAG_SETTLE_MS);
       // Opening the screen again shows the stored order rather than the dragged one.
       await app.press('Back');
       await app.navigate('Categories');
