@@ -19,10 +19,10 @@ interface PetSceneProps {
 const HILL_HEIGHT = 84;
 const STARS = [
   { x: 26, y: 30, scale: 0.5 },
-  { x: 58, y: 96, scale: 0.35 },
+  { x: 66, y: 54, scale: 0.35 },
   { x: 104, y: 22, scale: 0.3 },
   { x: 262, y: 34, scale: 0.35 },
-  { x: 304, y: 92, scale: 0.55 },
+  { x: 304, y: 20, scale: 0.55 },
   { x: 338, y: 44, scale: 0.3 },
 ];
 

@@ -62,6 +62,7 @@ export function VoiceProblemState({
 
   return (
     <EmptyState
+      mood={problem === 'offline' ? 'sleeping' : 'concern'}
       icon={ICON_BY_PROBLEM[problem]}
       title={t(`voice.problem.${problem}.title`)}
       message={t(`voice.problem.${problem}.message`, { transcript })}

@@ -34,7 +34,7 @@ export function DoneStep({ result: { batch, entry }, onUndone }: DoneStepProps):
           <Button label={t('common:done')} onPress={() => navigation.goBack()} />
           <Button
             label={t('history.confirm')}
-            variant="secondary"
+            variant="destructive"
             isLoading={isUndoing}
             onPress={requestUndo}
           />

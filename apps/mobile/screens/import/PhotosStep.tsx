@@ -13,9 +13,11 @@ import { TitleBar } from '@/components/ui/TitleBar';
 import { usePhotosViewModel, type PhotosStepProps } from '@/hooks/import/use-photos-view-model';
 import { useServices } from '@/hooks/use-services';
 import { accents } from '@/theme/tokens';
+import { useTheme } from '@/theme/use-theme';
 
 export function PhotosStep(props: PhotosStepProps): ReactElement {
   const { t } = useTranslation(['import', 'common']);
+  const { colors } = useTheme();
   const { functions } = useServices();
   const viewModel = usePhotosViewModel(props);
   const { pages } = props;
@@ -58,7 +60,8 @@ export function PhotosStep(props: PhotosStepProps): ReactElement {
             iconColor={accents.green}
             trailing={
               <IconButton
-                icon="delete"
+                icon="minusCircle"
+                color={colors.negative}
                 variant="plain"
                 label={t('photos.remove', { number: index + 1 })}
                 onPress={() => viewModel.removePage(page)}

@@ -3,6 +3,7 @@ import type { Budget } from '@tallypaw/domain/documents/budget';
 import { type Category, DEFAULT_CATEGORIES } from '@tallypaw/domain/documents/category';
 import { generatePetReplyContract } from '@tallypaw/domain/pet/pet-contracts';
 
+import { buildEntry } from '../../../../test/support/build-documents';
 import type { AppDriver } from '../app-driver';
 import type { Scene } from '../scene';
 
@@ -14,7 +15,8 @@ const KEY_NAMES: Record<string, string> = {
   '/': 'Divided by',
 };
 
-const currentMonth = getMonthOf(formatIsoDate(new Date()));
+const today = formatIsoDate(new Date());
+const currentMonth = getMonthOf(today);
 
 const diningBudget: Budget = {
   id: currentMonth,
@@ -58,6 +60,28 @@ async function saveOffline(app: AppDriver, keys: string, categoryName: string): 
 export const scenes: Scene[] = [
   { name: 'home-history' },
   { name: 'home-recent', prepare: (app) => app.scrollToText('Recent') },
+  {
+    name: 'home-two-entries',
+    seed: {
+      recurringRules: [],
+      entries: [
+        buildEntry({
+          date: `${currentMonth}-01`,
+          note: 'Rent',
+          categoryId: 'housing',
+          amountMinor: 95_000,
+          isPrivate: false,
+        }),
+        buildEntry({
+          date: today,
+          note: 'Flat white',
+          categoryId: 'dining',
+          amountMinor: 480,
+          isPrivate: false,
+        }),
+      ],
+    },
+  },
   { name: 'home-empty', login: 'fresh' },
   {
     name: 'home-offline',
