@@ -11,17 +11,14 @@ runCommand(async () => {
   const { values } = parseArgs({
     options: {
       lan: { type: 'boolean', default: false },
-      'reload-delay': { type: 'string' },
     },
   });
-  const reloadDelaySeconds = values['reload-delay'];
 
   return runWithStack(
     {
       isLan: values.lan,
       isInteractive: true,
       dataDirectory: resolveFromRoot('.dev-data/emulators'),
-      reloadDelayMs: reloadDelaySeconds ? Number(reloadDelaySeconds) * 1000 : undefined,
       onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
     },
     async () => {

@@ -23,16 +23,14 @@ export const BUNDLE_OPTIONS = {
   logLevel: 'error',
 } satisfies BuildOptions;
 
-const DEFAULT_RELOAD_DELAY_MS = 500;
+const RELOAD_DELAY_MS = 500;
 const DEV_BUNDLE_PATH = resolveFromRoot('dev/functions/dist/index.js');
 
 /**
  * Builds the dev functions, and again on each change. Writing the bundle restarts every function,
- * so the changes within `reloadDelayMs` are batched into one write.
+ * so the changes within `RELOAD_DELAY_MS` are batched into one write.
  */
-export async function watchDevFunctions(
-  reloadDelayMs: number = DEFAULT_RELOAD_DELAY_MS,
-): Promise<Service> {
+export async function watchDevFunctions(): Promise<Service> {
   let latestBundle = '';
   let writtenBundle = '';
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -50,7 +48,7 @@ export async function watchDevFunctions(
 
   function scheduleWrite({ outputFiles }: BuildResult): void {
     latestBundle = outputFiles?.[0]?.text ?? latestBundle;
-    timer ??= setTimeout(writeBundle, reloadDelayMs);
+    timer ??= setTimeout(writeBundle, RELOAD_DELAY_MS);
   }
 
   const builder = await context({

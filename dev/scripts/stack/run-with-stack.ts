@@ -16,7 +16,6 @@ interface StackOptions extends EmulatorOptions {
   /** Starts nothing and uses the stack of a running `npm run dev`. */
   isReused?: boolean;
   isInteractive?: boolean;
-  reloadDelayMs?: number;
   onMail?(message: InboxMessage): void;
 }
 
@@ -54,7 +53,7 @@ export async function runWithStack(
 
   async function startAndRunTask(): Promise<number> {
     services.push(await startMailInbox(options.onMail));
-    services.push(await watchDevFunctions(options.reloadDelayMs));
+    services.push(await watchDevFunctions());
     const emulators = startChild(startEmulators);
     await emulators.waitUntilReady(areEmulatorsReady);
     const metro = startChild(startMetro);

@@ -15,6 +15,15 @@ Object.assign(globalThis, {
   },
 });
 
+// Compiling a screen blocks the process for seconds, after which a kept-alive connection to an
+// emulator is closed without the client having noticed.
+const nodeFetch = fetch;
+globalThis.fetch = (resource, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return nodeFetch(resource, { ...options, headers });
+};
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
