@@ -1,4 +1,4 @@
-import { getLocaleDateOrder } from '@tallypaw/domain/recognition/locale-date-order';
+import { getLocaleDateOrder } from '@tallypaw/domain/calendar/locale-date-order';
 import {
   MAX_PHOTO_BASE64_LENGTH,
   type PhotoFailure,

@@ -1,6 +1,6 @@
 import type { CurrencyCode } from '@tallypaw/domain/money/currency';
 import type { PhraseContext } from '@tallypaw/domain/phrase/phrase-contracts';
-import { getLocaleDateOrder } from '@tallypaw/domain/recognition/locale-date-order';
+import { getLocaleDateOrder } from '@tallypaw/domain/calendar/locale-date-order';
 
 import { useToday } from '@/hooks/account/use-account';
 import { useServices } from '@/hooks/use-services';

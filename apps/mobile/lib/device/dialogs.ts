@@ -1,23 +1,32 @@
-import { ActionSheetIOS, Alert, Platform } from 'react-native';
+import { ActionSheetIOS, Alert, Platform, type AlertButton } from 'react-native';
 
 import type { ChoiceRequest, ConfirmRequest, Dialogs } from '@/lib/services/dialogs';
 
-function showConfirmAlert(request: ConfirmRequest): Promise<boolean> {
+/** The options may be one or two: an Android alert holds three buttons including Cancel. */
+type AlertRequest<Value extends string> = Omit<ChoiceRequest<Value>, 'options'> & {
+  options: readonly ChoiceRequest<Value>['options'][number][];
+};
+
+function showAlert<Value extends string>(request: AlertRequest<Value>): Promise<Value | null> {
   return new Promise((resolve) => {
+    const buttons = request.options.map(({ value, label, isDestructive }): AlertButton => ({
+      text: label,
+      style: isDestructive ? 'destructive' : 'default',
+      onPress: () => resolve(value),
+    }));
     Alert.alert(
       request.title,
       request.message,
-      [
-        { text: request.cancelLabel, style: 'cancel', onPress: () => resolve(false) },
-        {
-          text: request.confirmLabel,
-          style: request.isDestructive ? 'destructive' : 'default',
-          onPress: () => resolve(true),
-        },
-      ],
-      { cancelable: true, onDismiss: () => resolve(false) },
+      [{ text: request.cancelLabel, style: 'cancel', onPress: () => resolve(null) }, ...buttons],
+      { cancelable: true, onDismiss: () => resolve(null) },
     );
   });
+}
+
+async function showConfirmAlert(request: ConfirmRequest): Promise<boolean> {
+  const { confirmLabel: label, isDestructive } = request;
+  const options = [{ value: 'confirm', label, isDestructive }];
+  return (await showAlert({ ...request, options })) !== null;
 }
 
 function showActionSheet<Value extends string>({
@@ -42,26 +51,7 @@ function showActionSheet<Value extends string>({
   });
 }
 
-function showChoiceAlert<Value extends string>({
-  title,
-  message,
-  options,
-  cancelLabel,
-}: ChoiceRequest<Value>): Promise<Value | null> {
-  return new Promise((resolve) => {
-    Alert.alert(
-      title,
-      message,
-      [
-        { text: cancelLabel, onPress: () => resolve(null) },
-        ...options.map((option) => ({ text: option.label, onPress: () => resolve(option.value) })),
-      ],
-      { cancelable: true, onDismiss: () => resolve(null) },
-    );
-  });
-}
-
 export const deviceDialogs: Dialogs = {
   confirm: showConfirmAlert,
-  choose: Platform.OS === 'ios' ? showActionSheet : showChoiceAlert,
+  choose: Platform.OS === 'ios' ? showActionSheet : showAlert,
 };

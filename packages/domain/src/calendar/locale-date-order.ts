@@ -1,4 +1,4 @@
-import type { DateOrder } from '../calendar/date-cell';
+import type { DateOrder } from './date-cell';
 
 /** Returns the order in which the locale writes a numeric date. */
 export function getLocaleDateOrder(languageTag: string): DateOrder {
