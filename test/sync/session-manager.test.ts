@@ -1,7 +1,7 @@
 import type { AppServices } from '@/lib/services/app-services';
 import type { AuthUser } from '@/lib/services/auth';
 import type { Remote } from '@/lib/services/remote';
-import { logEntry } from '@/stores/entry-actions';
+import { logEntries } from '@/stores/entry-actions';
 import { loadReceiptImage, queueReceiptImage } from '@/stores/receipt-images';
 import { SessionManager } from '@/stores/session-manager';
 
@@ -103,7 +103,7 @@ describe('signOutDeletedAccount', () => {
   it('keeps the unsynced entry of a user who has signed in since', async () => {
     const { manager, signIn, storage } = startManager();
     const session = await signIn('next');
-    await logEntry(session!, { amountMinor: 1250, categoryId: 'groceries', mode: 'simple' });
+    await logEntries(session!, [{ amountMinor: 1250, categoryId: 'groceries', mode: 'simple' }]);
     await manager.signOutDeletedAccount('deleted');
     expect((await storage.getAllKeys()).join()).toContain('next/outbox/');
   });

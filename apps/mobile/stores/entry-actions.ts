@@ -87,10 +87,6 @@ export async function logEntries(
   return dispatchLog(session, entries, mutations);
 }
 
-export async function logEntry(session: AccountSession, draft: EntryDraft): Promise<LogResult> {
-  return (await logEntries(session, [draft]))[0]!;
-}
-
 /**
  * Saves those of `edits` that differ from `entry`, the version that the user started from.
  * `edits.isPrivate` is the state of the Shared/Private control.
